@@ -1,0 +1,45 @@
+import { FREE_PLAN_LIMITS } from '../limits.ts';
+import type { Plan } from '../plan.ts';
+import type { ChangeSet } from '../sync/change-set.ts';
+import { parseListItemId } from './list-item-id.ts';
+import { findEntry, listActiveLists, listEntries } from './selectors.ts';
+import type { LibraryState } from './state.ts';
+
+export type PlanLimit = 'reading_limit' | 'list_limit';
+
+function exceedsReadingLimit(before: LibraryState, after: LibraryState, changes: ChangeSet) {
+  const isReading = (state: LibraryState, id: string) => findEntry(state, id)?.status === 'reading';
+  if (!changes.entries?.some(({ id }) => isReading(after, id) && !isReading(before, id))) {
+    return false;
+  }
+  const previousCount = listEntries(before, 'reading').length;
+  const allowedCount = Math.max(FREE_PLAN_LIMITS.readingEntries, previousCount);
+  return listEntries(after, 'reading').length > allowedCount;
+}
+
+/** On the free plan only the oldest lists are editable. */
+export function isListReadOnly(state: LibraryState, listId: string, plan: Plan): boolean {
+  if (plan === 'pro') return false;
+  return listActiveLists(state).findIndex(({ id }) => id === listId) >= FREE_PLAN_LIMITS.lists;
+}
+
+function exceedsListLimit(after: LibraryState, changes: ChangeSet): boolean {
+  const editedListIds = new Set([
+    ...(changes.lists ?? []).map((list) => list.id),
+    ...(changes.listItems ?? []).map((item) => parseListItemId(item.id).listId),
+  ]);
+  return [...editedListIds].some((listId) => isListReadOnly(after, listId, 'free'));
+}
+
+/** The single check that every action passes through. Sync and backup restores bypass it. */
+export function findExceededLimit(
+  before: LibraryState,
+  after: LibraryState,
+  changes: ChangeSet,
+  plan: Plan,
+): PlanLimit | null {
+  if (plan === 'pro') return null;
+  if (exceedsReadingLimit(before, after, changes)) return 'reading_limit';
+  if (exceedsListLimit(after, changes)) return 'list_limit';
+  return null;
+}
