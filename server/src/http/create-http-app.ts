@@ -1,0 +1,65 @@
+import cors from '@fastify/cors';
+import formBody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Config } from '../config.ts';
+import { HttpError, sendJsonError } from './errors.ts';
+import { createLoggerOptions } from './logging.ts';
+
+const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+const PREFLIGHT_MAX_AGE_SECONDS = 7_200;
+
+export async function createHttpApp(config: Config) {
+  const app = Fastify({
+    logger: createLoggerOptions(config.LOG_LEVEL),
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  // Response schemas type the handlers and the OpenAPI document; they are not re-run per request.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(sendJsonError);
+  app.setNotFoundHandler((request, reply) =>
+    sendJsonError(new HttpError(404, 'not_found', 'No such route'), request, reply),
+  );
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        styleSrc: ["'self'"],
+        fontSrc: ["'self'"],
+        imgSrc: ["'self'", 'data:'],
+        formAction: ["'self'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // The web app runs on another origin and draws covers from this one.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    referrerPolicy: { policy: 'same-origin' },
+  });
+  await app.register(cors, {
+    origin: config.CORS_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  await app.register(formBody);
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Webtoon Reading Tracker API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
+    app.swagger(),
+  );
+  return app;
+}

@@ -1,0 +1,4 @@
+import type { FeaturePlugin } from '../context.ts';
+
+// SCAFFOLD
+export const listsPlugin: FeaturePlugin = async () => {};

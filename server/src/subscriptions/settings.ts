@@ -1,0 +1,2 @@
+// SCAFFOLD: zod schemas keyed by environment variable name.
+export const subscriptionSettings = {};
