@@ -1,0 +1,94 @@
+import type { SyncCursor } from '@tracker/core/api/sync';
+import { mergeRedirectedEntries } from '@tracker/core/library/redirects';
+import { EMPTY_LIBRARY, replaceRows, type LibraryState } from '@tracker/core/library/state';
+import { ROW_KINDS, type ChangeSet } from '@tracker/core/sync/change-set';
+import { listReferencedEventIds, type ChapterProgress } from '@tracker/core/sync/chapter-progress';
+import { mergeChanges } from '@tracker/core/sync/merge-changes';
+import { RECORD_KINDS } from '@tracker/core/sync/records';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SqlDatabase } from '../../platform/sql-database.ts';
+import { openConnection, runTransaction, type Connection } from '../sqlite/connection.ts';
+import { readValue, writeValue } from '../sqlite/key-values.ts';
+import { LIBRARY_MIGRATIONS } from './migrations.ts';
+import {
+  deleteAllRows,
+  readAllRows,
+  readRows,
+  readSeriesIdsOfEvents,
+  upsertRows,
+} from './tables.ts';
+
+/** What the last sync response said. */
+export interface SyncCheckpoint {
+  cursor: SyncCursor | null;
+  /** Server time minus device time; null until the first response. */
+  clockOffset: number | null;
+  proExpiresAt: number | null;
+}
+
+/** SQLite and its in-memory copy. The stores change only after a commit. */
+export interface LibraryStorage extends Connection {
+  stateStore: StoreApi<LibraryState>;
+  checkpointStore: StoreApi<SyncCheckpoint>;
+}
+
+/** A merge that is computed and not yet written. */
+export interface PendingMerge {
+  state: LibraryState;
+  changes: ChangeSet;
+  progress: ChapterProgress[];
+}
+
+const CHECKPOINT_KEY = 'checkpoint';
+const EMPTY_CHECKPOINT: SyncCheckpoint = { cursor: null, clockOffset: null, proExpiresAt: null };
+
+export async function openLibraryStorage(database: SqlDatabase): Promise<LibraryStorage> {
+  const connection = await openConnection(database, LIBRARY_MIGRATIONS);
+  const [records, progress, checkpoint] = await Promise.all([
+    readAllRows(database, RECORD_KINDS),
+    readRows(database, 'progress'),
+    readValue<SyncCheckpoint>(database, 'sync_metadata', CHECKPOINT_KEY),
+  ]);
+  return {
+    ...connection,
+    stateStore: createStore(() => replaceRows(EMPTY_LIBRARY, records, progress)),
+    checkpointStore: createStore(() => checkpoint ?? EMPTY_CHECKPOINT),
+  };
+}
+
+export async function computeMerge(
+  database: SqlDatabase,
+  state: LibraryState,
+  incoming: ChangeSet,
+): Promise<PendingMerge> {
+  const eventIds = listReferencedEventIds(incoming.events ?? []);
+  const seriesIdByEventId = await readSeriesIdsOfEvents(database, eventIds);
+  const { changes, progress } = mergeChanges({ ...state, seriesIdByEventId }, incoming);
+  const mergedState = replaceRows(state, changes, progress);
+
+  const redirectTargets = mergeRedirectedEntries(mergedState);
+  if (redirectTargets.length === 0) return { state: mergedState, changes, progress };
+  return {
+    state: replaceRows(mergedState, { entries: redirectTargets }, []),
+    changes: { ...changes, entries: [...(changes.entries ?? []), ...redirectTargets] },
+    progress,
+  };
+}
+
+export async function writeMerge(database: SqlDatabase, merge: PendingMerge): Promise<void> {
+  for (const kind of ROW_KINDS) await upsertRows(database, kind, merge.changes[kind] ?? []);
+  await upsertRows(database, 'progress', merge.progress);
+}
+
+export function writeCheckpoint(database: SqlDatabase, checkpoint: SyncCheckpoint): Promise<void> {
+  return writeValue(database, 'sync_metadata', CHECKPOINT_KEY, checkpoint);
+}
+
+export function clearLibraryStorage(storage: LibraryStorage): Promise<void> {
+  return storage.enqueueTask(async () => {
+    await runTransaction(storage.database, () => deleteAllRows(storage.database));
+    storage.stateStore.setState(EMPTY_LIBRARY, true);
+    // A new object, so that a sync response in flight is recognised as stale.
+    storage.checkpointStore.setState({ ...EMPTY_CHECKPOINT }, true);
+  });
+}

@@ -1,0 +1,30 @@
+import { listEntries } from '@tracker/core/library/selectors';
+import type { DeviceServices } from '../platform/device-services.ts';
+import { createApiClient } from './api/client.ts';
+import { createSessionManager } from './api/session.ts';
+import { openCatalogue } from './catalogue/catalogue.ts';
+import { createLibrary } from './library/library.ts';
+import { clearLibraryStorage, openLibraryStorage } from './library/storage.ts';
+import { openPreferences } from './preferences.ts';
+import { createSyncScheduler } from './sync/scheduler.ts';
+
+export type Runtime = Awaited<ReturnType<typeof openRuntime>>;
+
+/** Opens the data layer. It makes no network request and has no dependency on React. */
+export async function openRuntime(services: DeviceServices & { serverUrl: string }) {
+  const storage = await openLibraryStorage(await services.openDatabase('library.db'));
+  const catalogue = await openCatalogue(await services.openDatabase('catalogue.db'));
+  const preferences = await openPreferences(storage);
+
+  const session = createSessionManager(services, async () => {
+    await clearLibraryStorage(storage);
+    await preferences.clearValues();
+  });
+  const api = createApiClient(services, session);
+  const sync = createSyncScheduler({ storage, api, getTime: services.getTime });
+  const library = createLibrary(storage, services, () => sync.handleCommit());
+
+  // The first screen draws these, so they are loaded before it renders.
+  await catalogue.loadSeries(listEntries(library.getState(), 'reading').map(({ id }) => id));
+  return { library, catalogue, preferences, session, api, sync };
+}

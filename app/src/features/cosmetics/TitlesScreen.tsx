@@ -1,0 +1,6 @@
+import { Screen } from '../../ui/Screen.tsx';
+
+// SCAFFOLD
+export function TitlesScreen() {
+  return <Screen title="Titles">{null}</Screen>;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD: mounted once at the root.
+export function UnlockEffects() {
+  return null;
+}

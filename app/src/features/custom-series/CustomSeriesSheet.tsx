@@ -1,0 +1,4 @@
+// SCAFFOLD: creates a custom series, then opens it.
+export function CustomSeriesSheet(_props: { initialTitle?: string; onClose: () => void }) {
+  return null;
+}

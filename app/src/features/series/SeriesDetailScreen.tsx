@@ -1,0 +1,6 @@
+import { Screen } from '../../ui/Screen.tsx';
+
+// SCAFFOLD
+export function SeriesDetailScreen() {
+  return <Screen title="SeriesDetail">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '../../ui/Screen.tsx';
+
+// SCAFFOLD
+export function CreditsScreen() {
+  return <Screen title="Credits">{null}</Screen>;
+}

@@ -1,0 +1,4 @@
+import { defineStrings } from '../define-strings.ts';
+
+// SCAFFOLD
+export const cosmetics = defineStrings({ en: {}, fr: {} });

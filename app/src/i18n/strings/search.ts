@@ -1,0 +1,4 @@
+import { defineStrings } from '../define-strings.ts';
+
+// SCAFFOLD
+export const search = defineStrings({ en: {}, fr: {} });

@@ -1,0 +1,4 @@
+import type { CatalogueSnapshot } from '../data/catalogue/snapshot.ts';
+
+// SCAFFOLD
+export const bundledCatalogue: CatalogueSnapshot | null = null;

@@ -1,0 +1,4 @@
+import type { AppleSignIn } from './apple-sign-in.ts';
+
+// SCAFFOLD
+export const expoAppleSignIn: AppleSignIn = {};

@@ -1,0 +1,4 @@
+import type { PurchaseStore } from './purchase-store.ts';
+
+// SCAFFOLD
+export const expoPurchaseStore: PurchaseStore = {};

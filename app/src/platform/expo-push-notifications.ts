@@ -1,0 +1,4 @@
+import type { PushNotifications } from './push-notifications.ts';
+
+// SCAFFOLD
+export const expoPushNotifications: PushNotifications = {};

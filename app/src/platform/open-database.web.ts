@@ -1,0 +1,28 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { DatabaseLockedError, type SqlDatabase } from './sql-database.ts';
+
+// After a reload, the previous page may still hold the lock for a moment.
+const LOCK_TIMEOUT_MS = 1_500;
+
+let hasLock = false;
+
+/** The browser's file storage admits one tab. The lock is held until the page closes. */
+function acquireTabLock(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('database', { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
+        hasLock = true;
+        resolve();
+        return new Promise<never>(() => {});
+      })
+      .catch(() => reject(new DatabaseLockedError('Another tab holds the database lock')));
+  });
+}
+
+export async function openDatabase(name: string): Promise<SqlDatabase> {
+  if (!hasLock) await acquireTabLock();
+  const database = await openDatabaseAsync(name);
+  // With one connection, keeping the journal file avoids creating and deleting it per commit.
+  await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
+  return database;
+}

@@ -1,0 +1,64 @@
+import { getSizedCoverUrl, type CoverSize } from '@tracker/core/catalogue/cover-sizes';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { CoverPlaceholder } from './CoverPlaceholder.tsx';
+import { createStyles } from './create-styles.ts';
+import { RADIUS } from './theme.ts';
+
+export const COVER_ASPECT_RATIO = 2 / 3;
+
+export interface CoverSource {
+  title: string;
+  coverUrl: string | null;
+  sourceCoverUrl: string | null;
+}
+
+interface CoverProps {
+  series: CoverSource;
+  /** `small` is for widths up to 72 points, `medium` up to 160. */
+  size?: CoverSize;
+  /** Defaults to the parent's width. */
+  width?: number;
+  blurRadius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Decorative. It falls back from the server's copy to the source's URL to a placeholder. */
+export function Cover({ series, size = 'medium', width, blurRadius, style }: CoverProps) {
+  const styles = useStyles();
+  const [failedUrls, setFailedUrls] = useState<string[]>([]);
+  const candidateUrls = [
+    series.coverUrl && getSizedCoverUrl(series.coverUrl, size),
+    series.sourceCoverUrl,
+  ];
+  const url = candidateUrls.find((candidate) => candidate && !failedUrls.includes(candidate));
+  return (
+    <View aria-hidden style={[styles.cover, size === 'small' && styles.small, { width }, style]}>
+      {url ? (
+        <Image
+          source={url}
+          recyclingKey={url}
+          accessibilityLabel=""
+          cachePolicy="memory-disk"
+          blurRadius={blurRadius}
+          draggable={false}
+          onError={() => setFailedUrls((urls) => [...urls, url])}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <CoverPlaceholder title={series.title} hasLetter={!blurRadius} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  cover: {
+    aspectRatio: COVER_ASPECT_RATIO,
+    borderRadius: RADIUS.md,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceRaised,
+  },
+  small: { borderRadius: RADIUS.sm },
+}));
