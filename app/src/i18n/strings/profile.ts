@@ -1,4 +1,10 @@
 import { defineStrings } from '../define-strings.ts';
 
-// SCAFFOLD
-export const profile = defineStrings({ en: {}, fr: {} });
+export const profile = defineStrings({
+  en: {
+    links: { titles: 'Titles', banners: 'Banners', lists: 'Lists', settings: 'Settings' },
+  },
+  fr: {
+    links: { titles: 'Titres', banners: 'Bannières', lists: 'Listes', settings: 'Réglages' },
+  },
+});
