@@ -1,4 +1,3 @@
 import { defineStrings } from '../define-strings.ts';
 
-// SCAFFOLD
-export const paywall = defineStrings({ en: {}, fr: {} });
+export const paywall = defineStrings({ en: { title: 'Go Pro' }, fr: { title: 'Passez à Pro' } });
