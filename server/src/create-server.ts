@@ -66,8 +66,8 @@ export async function createServer(config: Config, services: Services) {
     const tokens = await createSessionTokens(config.SESSION_SIGNING_KEY, services.getTime);
     const context: ServerContext = { config, services, db, pool, jobs, journal, tokens, log };
 
+    if (config.RATE_LIMITS) await registerRateLimits(app, context);
     const routeTable = registerAccessControl(app, context);
-    if (config.RATE_LIMITS) registerRateLimits(app, context);
     registerPageAssets(app);
     for (const plugin of FEATURE_PLUGINS) await app.register(plugin, { context });
     return { app, context, routeTable };
