@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { replayAccountWithdrawal } from '../accounts/withdrawals.ts';
+import type { Database } from '../database/connection.ts';
+import { replayListWithdrawal } from '../lists/withdrawals.ts';
+import type { Withdrawal } from './journal.ts';
+
+interface JournalEntry {
+  at: number;
+  withdrawal: Withdrawal;
+}
+
+async function readJournal(directory: string) {
+  const entries: JournalEntry[] = [];
+  const truncatedLines: string[] = [];
+  const fileNames = (await readdir(directory)).filter((name) => name.endsWith('.jsonl'));
+  for (const fileName of fileNames) {
+    const lines = (await readFile(path.join(directory, fileName), 'utf8')).split('\n');
+    for (const [index, line] of lines.entries()) {
+      try {
+        if (line) entries.push(JSON.parse(line) as JournalEntry);
+      } catch {
+        // The append failed, so its transaction was rolled back and there is nothing to replay.
+        truncatedLines.push(`${fileName}:${index + 1}`);
+      }
+    }
+  }
+  return { entries: entries.sort((first, second) => first.at - second.at), truncatedLines };
+}
+
+/** Prepares a restored database: replays the journal, then starts a new epoch. Idempotent. */
+export async function completeRestore(db: Database, journalDirectory: string) {
+  const { entries, truncatedLines } = await readJournal(journalDirectory);
+  for (const { at, withdrawal } of entries) {
+    if (withdrawal.feature === 'accounts')
+      await replayAccountWithdrawal(db, withdrawal, new Date(at));
+    else await replayListWithdrawal(db, withdrawal, new Date(at));
+  }
+  await db.updateTable('serverState').set({ epoch: randomUUID() }).execute();
+  return { replayedCount: entries.length, truncatedLines };
+}
