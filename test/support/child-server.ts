@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+import { ROOT_DIRECTORY } from './web-build.ts';
+
+const POLL_INTERVAL_MS = 100;
+
+/** Runs `script` with only `environment`, and resolves once its `/health` answers. */
+export async function startChildServer(
+  script: string,
+  port: number,
+  environment: Record<string, string | undefined>,
+) {
+  const url = `http://127.0.0.1:${port}`;
+  const child = spawn(process.execPath, [script], {
+    cwd: ROOT_DIRECTORY,
+    env: { ...environment, NODE_ENV: 'production', HOST: '127.0.0.1', PORT: String(port) },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const exit = once(child, 'exit') as Promise<[number | null]>;
+
+  while (
+    !(await fetch(`${url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    ))
+  ) {
+    if (child.exitCode !== null) throw new Error(`${script} exited with code ${child.exitCode}`);
+    await delay(POLL_INTERVAL_MS);
+  }
+  return {
+    serverUrl: url,
+    port,
+    pid: child.pid as number,
+    /** Resolves to the exit code. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+      child.kill(signal);
+      return (await exit)[0];
+    },
+  };
+}
