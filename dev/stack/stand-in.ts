@@ -5,6 +5,8 @@ export interface StandInOptions {
   http: FastifyInstance;
   standInUrl: string;
   serverUrl: string;
+  /** For state that survives a restart. */
+  dataDirectory: string;
   getTime: () => number;
 }
 

@@ -39,7 +39,7 @@ export async function startStack(options: StackOptions) {
   const http = Fastify({ forceCloseConnections: true });
   await http.register(cors, { origin: LOOPBACK_ORIGIN });
   await http.register(formBody);
-  const standInOptions = { http, standInUrl, serverUrl, getTime };
+  const standInOptions = { http, standInUrl, serverUrl, dataDirectory, getTime };
   const standIns = {
     mangaUpdates: await createMangaUpdatesStandIn({ ...standInOptions, catalogue }),
     appleSignIn: await createAppleSignInStandIn(standInOptions),
