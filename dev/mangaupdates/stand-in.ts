@@ -1,5 +1,6 @@
 import { createCatalogueServices } from '@tracker/server/catalogue/services';
 import type { StandInOptions } from '../stack/stand-in.ts';
+import { renderCover } from './covers/render-cover.ts';
 
 /** `empty` lists nothing and starts no fill, for tests that insert their own series. */
 export type CatalogueChoice =
@@ -9,8 +10,12 @@ export type CatalogueChoice =
   | { kind: 'live' };
 
 // SCAFFOLD: returns a StandIn, createServices(config), and whatever tests need to drive it.
-export async function createMangaUpdatesStandIn(
-  _options: StandInOptions & { catalogue: CatalogueChoice },
-) {
-  return { settings: {}, createServices: createCatalogueServices };
+export async function createMangaUpdatesStandIn({
+  http,
+  standInUrl,
+}: StandInOptions & { catalogue: CatalogueChoice }) {
+  http.get<{ Querystring: { title: string } }>('/covers/:id.jpg', async ({ query }, reply) =>
+    reply.type('image/jpeg').send(await renderCover(query)),
+  );
+  return { settings: { COVER_ORIGINS: standInUrl }, createServices: createCatalogueServices };
 }

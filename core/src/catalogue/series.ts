@@ -37,6 +37,8 @@ export const seriesSchema = z.object({
   avgRating: z.number().nullable().describe('Out of 5.'),
   ratingOrigin: z.enum(FIGURE_ORIGINS),
   updatedAt: z.string(),
+  hidden: z.boolean().optional().describe('Excluded from search and rankings.'),
+  detailsPending: z.boolean().optional().describe('Aliases and status are not fetched yet.'),
 });
 export type Series = z.infer<typeof seriesSchema>;
 

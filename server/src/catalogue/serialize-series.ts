@@ -30,5 +30,7 @@ export function serializeSeries(row: SeriesRow, publicUrl: string): Series {
     avgRating: row.avgRating,
     ratingOrigin: getFigureOrigin(row.sourceRatingVotes, row.readerRatingCount),
     updatedAt: row.updatedAt.toISOString(),
+    ...(row.hidden && { hidden: true }),
+    ...(!row.detailedAt && !row.checkedAt && { detailsPending: true }),
   };
 }

@@ -1,8 +1,15 @@
 import type { Config } from '../config.ts';
+import { createCoverCache, type CoverCache } from '../covers/cover-cache.ts';
 
-// SCAFFOLD
-export interface CatalogueServices {}
+export interface CatalogueServices {
+  coverCache: CoverCache;
+}
 
-export function createCatalogueServices(_config: Config): CatalogueServices {
-  return {};
+export function createCatalogueServices(config: Config): CatalogueServices {
+  return {
+    coverCache: createCoverCache({
+      directory: config.COVER_DIRECTORY,
+      allowedOrigins: config.COVER_ORIGINS,
+    }),
+  };
 }

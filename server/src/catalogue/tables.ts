@@ -1,6 +1,7 @@
 import type { PubStatus, SeriesType } from '@tracker/core/catalogue/series';
-import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 import type { SeriesFigureColumns } from '../rankings/tables.ts';
+import type { PendingSearch } from './sync/search-plan.ts';
 
 interface SeriesTable extends SeriesFigureColumns {
   // Written by the catalogue sync.
@@ -20,7 +21,10 @@ interface SeriesTable extends SeriesFigureColumns {
   /** Out of 10. */
   sourceRating: number | null;
   sourceRatingVotes: Generated<number>;
+  /** The last successful detail request. */
   detailedAt: Date | null;
+  /** The last detail request, whatever its outcome. */
+  checkedAt: Date | null;
 
   // Written by moderators and hiatus returns; these take precedence over the source.
   summaryEn: string | null;
@@ -37,6 +41,32 @@ interface SeriesTable extends SeriesFigureColumns {
 
 export type SeriesRow = Selectable<SeriesTable>;
 
+interface CatalogueSyncTable {
+  id: Generated<number>;
+  /** A `fill` is a sync of a catalogue that has never been synced to the end. */
+  kind: 'fill' | 'nightly';
+  startedAt: Date;
+  finishedAt: Date | null;
+  pendingSearches: JSONColumnType<PendingSearch[]>;
+  addedCount: Generated<number>;
+  refreshedCount: Generated<number>;
+  /** Pages and records that were missing, malformed or failing. */
+  skippedCount: Generated<number>;
+  /** Cleared by the next step that succeeds. */
+  lastError: string | null;
+}
+
+export type CatalogueSyncRow = Selectable<CatalogueSyncTable>;
+
 export interface CatalogueTables {
   series: SeriesTable;
+  /** Maintained by a trigger on `series`. */
+  seriesFeed: { seriesId: number; version: number | null };
+  seriesDetailQueue: {
+    seriesId: number;
+    priority: number;
+    popularity: Generated<number>;
+    insertionOrder: GeneratedAlways<number>;
+  };
+  catalogueSyncs: CatalogueSyncTable;
 }

@@ -1,17 +1,32 @@
+import type { FeedPage } from '@tracker/core/api/catalogue';
 import type { Series } from '@tracker/core/catalogue/series';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { SqlDatabase } from '../../platform/sql-database.ts';
-import { openConnection, runTransaction } from '../sqlite/connection.ts';
+import { openConnection, runTransaction, type TaskQueue } from '../sqlite/connection.ts';
+import { readFeedState, writeFeedState, type FeedState } from './feed-state.ts';
 import { CATALOGUE_MIGRATIONS } from './migrations.ts';
-import { indexSeriesNames } from './name-index.ts';
+import {
+  countVisibleSeries,
+  selectObsoleteSeries,
+  selectSeries,
+  upsertSeries,
+  type WriteOptions,
+} from './series-table.ts';
+
+// Indexing runs on the UI's thread, and in a browser both database files share one worker.
+const WRITE_BATCH_SIZE = 50;
 
 export type Catalogue = Awaited<ReturnType<typeof openCatalogue>>;
 
 /** The device's copy of the catalogue. It has its own file, so that it never delays a tap. */
 export async function openCatalogue(database: SqlDatabase) {
   const { enqueueTask } = await openConnection(database, CATALOGUE_MIGRATIONS);
+  const storedFeedState = await readFeedState(database);
+  const feedStore = createStore<FeedState>(() => storedFeedState);
   const seriesStore = createStore<ReadonlyMap<string, Series>>(() => new Map());
   const trackedIds = new Set<string>();
+  const enqueueDownload: TaskQueue = pLimit(1);
 
   function publishSeries(seriesList: readonly Series[]): void {
     const trackedSeries = seriesList.filter(({ id }) => trackedIds.has(id));
@@ -22,20 +37,58 @@ export async function openCatalogue(database: SqlDatabase) {
   }
 
   async function readSeries(ids: readonly string[]): Promise<Series[]> {
-    if (ids.length === 0) return [];
-    const rows = await enqueueTask(() =>
-      database.getAllAsync<{ json: string }>(
-        'SELECT json FROM series WHERE id IN (SELECT value FROM json_each(?))',
-        [JSON.stringify(ids.map(Number))],
-      ),
-    );
-    return rows.map(({ json }) => JSON.parse(json) as Series);
+    return ids.length === 0 ? [] : enqueueTask(() => selectSeries(database, ids));
+  }
+
+  async function writeSeries(seriesList: readonly Series[], options: WriteOptions): Promise<void> {
+    for (let offset = 0; offset < seriesList.length; offset += WRITE_BATCH_SIZE) {
+      const batch = seriesList.slice(offset, offset + WRITE_BATCH_SIZE);
+      let changedSeries: Series[] = [];
+      await enqueueTask(() =>
+        runTransaction(database, async () => {
+          changedSeries = await upsertSeries(database, batch, options);
+        }),
+      );
+      publishSeries(changedSeries);
+    }
+  }
+
+  /** Hides rather than deletes, so that a library entry keeps its title. */
+  async function hideObsoleteSeries(generation: number): Promise<void> {
+    let batch: Series[];
+    do {
+      batch = await enqueueTask(() => selectObsoleteSeries(database, generation, WRITE_BATCH_SIZE));
+      const hiddenSeries = batch.map((series) => ({ ...series, hidden: true }));
+      await writeSeries(hiddenSeries, { generation, isFromFeed: true });
+    } while (batch.length === WRITE_BATCH_SIZE);
+  }
+
+  /** The cursor is written last, so an interrupted page is requested again. */
+  async function saveFeedPage(page: FeedPage): Promise<void> {
+    const previous = feedStore.getState();
+    const generation = page.reset ? previous.generation + 1 : previous.generation;
+    await writeSeries(page.series, { generation, isFromFeed: true });
+    const hasWholeFeed = !page.hasMore && !page.isFilling;
+    if (hasWholeFeed) await hideObsoleteSeries(generation);
+
+    const state: FeedState = {
+      cursor: page.cursor,
+      generation,
+      isComplete: previous.isComplete || hasWholeFeed,
+      seriesCount: await enqueueTask(() => countVisibleSeries(database)),
+    };
+    await enqueueTask(() => writeFeedState(database, state));
+    feedStore.setState(state, true);
   }
 
   return {
     /** The series passed to `loadSeries`, kept up to date. */
     seriesStore,
+    feedStore,
     readSeries,
+    saveFeedPage,
+    /** Serializes the readers of the feed, which share one cursor. */
+    enqueueDownload,
 
     async loadSeries(ids: readonly string[]): Promise<void> {
       const newIds = ids.filter((id) => !trackedIds.has(id));
@@ -43,19 +96,9 @@ export async function openCatalogue(database: SqlDatabase) {
       publishSeries(await readSeries(newIds));
     },
 
-    async saveSeries(seriesList: readonly Series[]): Promise<void> {
-      await enqueueTask(() =>
-        runTransaction(database, async () => {
-          await database.runAsync(
-            `INSERT OR REPLACE INTO series (id, json)
-             SELECT value ->> 'sourceId', value FROM json_each(?)`,
-            [JSON.stringify(seriesList)],
-          );
-          await indexSeriesNames(database, seriesList);
-        }),
-      );
-      publishSeries(seriesList);
-    },
+    /** Stores series from any response. A stored series that is more recent stays. */
+    saveSeries: (seriesList: readonly Series[]) =>
+      writeSeries(seriesList, { generation: feedStore.getState().generation, isFromFeed: false }),
 
     runQuery: <Result>(query: (database: SqlDatabase) => Promise<Result>) =>
       enqueueTask(() => query(database)),

@@ -1,0 +1,72 @@
+import { hash } from 'node:crypto';
+import { CATALOGUE_PAGE_SIZE, type FeedPage, type FeedQuery } from '@tracker/core/api/catalogue';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection.ts';
+import { serializeSeries } from './serialize-series.ts';
+
+function readFeedState(db: Database) {
+  return db
+    .selectFrom('serverState')
+    .select([
+      'epoch',
+      sql<number>`(select last_value from series_feed_version)`.as('lastVersion'),
+      sql<boolean>`exists (select from series_feed where version is null)`.as('hasUnversionedRows'),
+      sql<boolean>`exists (
+        select from catalogue_syncs where kind = 'fill' and finished_at is null
+      )`.as('isFilling'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/**
+ * A trigger clears the version of each changed series; this numbers the committed changes.
+ * The lock makes versions visible in ascending order, so a cursor never skips one. A row that a
+ * writer has locked is numbered by a later call.
+ */
+async function assignVersions(db: Database): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtext('series_feed'))`.execute(transaction);
+    await sql`
+      with changed as (
+        select series_id from series_feed where version is null
+        order by followers desc for update skip locked
+      ), numbered as (
+        select series_id, nextval('series_feed_version') as version from changed
+      )
+      update series_feed set version = numbered.version
+      from numbered where series_feed.series_id = numbered.series_id
+    `.execute(transaction);
+  });
+}
+
+/** The series that changed after the cursor in `query`, hidden ones included. */
+export async function readFeedPage(
+  db: Database,
+  publicUrl: string,
+  query: FeedQuery,
+): Promise<FeedPage> {
+  const { epoch, lastVersion, hasUnversionedRows, isFilling } = await readFeedState(db);
+  if (hasUnversionedRows) await assignVersions(db);
+
+  // Every coverUrl holds publicUrl, so a new address also invalidates the devices' copies.
+  const feedId = hash('sha1', `${epoch} ${publicUrl}`, 'base64url');
+  const isCursorValid = query.feedId === feedId && query.version <= lastVersion;
+  const startVersion = isCursorValid ? query.version : 0;
+  const rows = await db
+    .selectFrom('seriesFeed')
+    .innerJoin('series', 'series.id', 'seriesFeed.seriesId')
+    .selectAll('series')
+    .select('seriesFeed.version')
+    .where('seriesFeed.version', '>', startVersion)
+    .orderBy('seriesFeed.version')
+    .limit(CATALOGUE_PAGE_SIZE)
+    .execute();
+
+  return {
+    series: rows.map((row) => serializeSeries(row, publicUrl)),
+    cursor: { feedId, version: rows.at(-1)?.version ?? startVersion },
+    reset: query.feedId !== undefined && !isCursorValid,
+    hasMore: rows.length === CATALOGUE_PAGE_SIZE,
+    isFilling,
+  };
+}

@@ -1,0 +1,3 @@
+export interface PendingSearch {
+  page: number;
+}
