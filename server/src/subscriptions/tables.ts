@@ -1,7 +1,8 @@
 import type { BillingPeriod } from '@tracker/core/api/subscriptions';
 import type { Generated } from 'kysely';
 
-export type StoreEnvironment = 'production' | 'sandbox';
+export const STORE_ENVIRONMENTS = ['production', 'sandbox'] as const;
+export type StoreEnvironment = (typeof STORE_ENVIRONMENTS)[number];
 
 export interface SubscriptionTables {
   subscriptions: {
