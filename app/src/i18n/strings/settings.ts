@@ -33,8 +33,8 @@ export const settings = defineStrings({
       covers:
         'Covers belong to their creators and publishers. The app hosts no chapters: read them on the official platforms.',
       design: 'Type and icons',
-      displayFont: 'Headings. By artakana, under the SIL Open Font License.',
-      bodyFont: 'Text. By Erik Kennedy, under the SIL Open Font License.',
+      displayFont: 'Headings. By the Dela Gothic project, under the SIL Open Font License.',
+      bodyFont: 'Text. By the Figtree project, under the SIL Open Font License.',
       icons: 'Icons. By the Lucide contributors, under the ISC License.',
       software: 'Open-source software',
       mitLicense: 'MIT License',
@@ -73,8 +73,8 @@ export const settings = defineStrings({
       covers:
         'Les couvertures appartiennent à leurs auteurs et éditeurs. L’app n’héberge aucun chapitre : lisez-les sur les plateformes officielles.',
       design: 'Polices et icônes',
-      displayFont: 'Titres. Par artakana, sous licence SIL Open Font.',
-      bodyFont: 'Texte. Par Erik Kennedy, sous licence SIL Open Font.',
+      displayFont: 'Titres. Par le projet Dela Gothic, sous licence SIL Open Font.',
+      bodyFont: 'Texte. Par le projet Figtree, sous licence SIL Open Font.',
       icons: 'Icônes. Par l’équipe de Lucide, sous licence ISC.',
       software: 'Logiciels libres',
       mitLicense: 'Licence MIT',
