@@ -1,4 +1,3 @@
-import { listEntries } from '@tracker/core/library/selectors';
 import type { DeviceServices } from '../platform/device-services.ts';
 import { createApiClient } from './api/client.ts';
 import { createSessionManager } from './api/session.ts';
@@ -25,6 +24,6 @@ export async function openRuntime(services: DeviceServices & { serverUrl: string
   const library = createLibrary(storage, services, () => sync.handleCommit());
 
   // The first screen draws these, so they are loaded before it renders.
-  await catalogue.loadSeries(listEntries(library.getState(), 'reading').map(({ id }) => id));
+  await catalogue.loadSeries([...library.getState().readingIds]);
   return { library, catalogue, preferences, session, api, sync };
 }

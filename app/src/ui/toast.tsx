@@ -36,7 +36,10 @@ export function showErrorToast(message: string): void {
 function ToastMessage({ message, action, isError }: ToastContent) {
   const styles = useStyles();
   return (
-    <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[styles.toast, isError && styles.error, !action && styles.passThrough]}
+    >
       {isError && <Icon icon={CircleAlert} color="background" />}
       <Text variant="label" color="background" numberOfLines={4} style={styles.message}>
         {message}
@@ -87,6 +90,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.text,
   },
+  passThrough: { pointerEvents: 'none' },
   error: { backgroundColor: colors.danger },
   message: { flex: 1, marginVertical: SPACING.md },
   action: { justifyContent: 'center' },

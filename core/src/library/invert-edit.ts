@@ -25,7 +25,9 @@ function invertPatch({ kind, id, fields }: RecordPatch, history: EditHistory): R
   const restored = Object.fromEntries(restoredFields.map((field) => [field, previous[field]]));
   if (wasAdded) restored.removed = true;
   // Another device may already refer to a new custom series, which must keep its title.
-  if (kind === 'customSeries' && !before) return [];
+  if (kind === 'customSeries' && !before) {
+    return after.redirectTo ? [{ kind, id, fields: { redirectTo: null } }] : [];
+  }
   return [{ kind, id, fields: restored }];
 }
 

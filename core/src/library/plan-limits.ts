@@ -2,19 +2,13 @@ import { FREE_PLAN_LIMITS } from '../limits.ts';
 import type { Plan } from '../plan.ts';
 import type { ChangeSet } from '../sync/change-set.ts';
 import { parseListItemId } from './list-item-id.ts';
-import { findEntry, listActiveLists, listEntries } from './selectors.ts';
+import { listActiveLists } from './selectors.ts';
 import type { LibraryState } from './state.ts';
 
 export type PlanLimit = 'reading_limit' | 'list_limit';
 
-function exceedsReadingLimit(before: LibraryState, after: LibraryState, changes: ChangeSet) {
-  const isReading = (state: LibraryState, id: string) => findEntry(state, id)?.status === 'reading';
-  if (!changes.entries?.some(({ id }) => isReading(after, id) && !isReading(before, id))) {
-    return false;
-  }
-  const previousCount = listEntries(before, 'reading').length;
-  const allowedCount = Math.max(FREE_PLAN_LIMITS.readingEntries, previousCount);
-  return listEntries(after, 'reading').length > allowedCount;
+function exceedsReadingLimit(before: LibraryState, after: LibraryState): boolean {
+  return after.readingIds.size > Math.max(FREE_PLAN_LIMITS.readingEntries, before.readingIds.size);
 }
 
 /** On the free plan only the oldest lists are editable. */
@@ -39,7 +33,7 @@ export function findExceededLimit(
   plan: Plan,
 ): PlanLimit | null {
   if (plan === 'pro') return null;
-  if (exceedsReadingLimit(before, after, changes)) return 'reading_limit';
+  if (exceedsReadingLimit(before, after)) return 'reading_limit';
   if (exceedsListLimit(after, changes)) return 'list_limit';
   return null;
 }

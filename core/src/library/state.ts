@@ -6,6 +6,7 @@ import {
   type RecordKind,
   type RecordOf,
 } from '../sync/records.ts';
+import { findEntry, listEntries } from './selectors.ts';
 
 /**
  * Immutable snapshot of one reader's records, removal markers included.
@@ -17,6 +18,8 @@ export type LibraryState = {
   readonly progress: ReadonlyMap<string, ChapterProgress>;
   /** Catalogue series id to the ids of the custom series that redirect to it. */
   readonly redirectSources: ReadonlyMap<string, readonly string[]>;
+  /** Series in status reading. It keeps its identity through a +1. */
+  readonly readingIds: ReadonlySet<string>;
 };
 
 export const EMPTY_LIBRARY: LibraryState = {
@@ -29,6 +32,7 @@ export const EMPTY_LIBRARY: LibraryState = {
   unlocks: new Map(),
   progress: new Map(),
   redirectSources: new Map(),
+  readingIds: new Set(),
 };
 
 function replaceById<Row extends { id: string }>(
@@ -61,6 +65,13 @@ export function replaceRows(
     RECORD_KINDS.map((kind) => [kind, replaceById<{ id: string }>(state[kind], changes[kind])]),
   );
   const next = { ...state, ...records, progress: replaceById(state.progress, progress) };
-  if (next.customSeries === state.customSeries) return next;
-  return { ...next, redirectSources: indexRedirects(next.customSeries.values()) };
+  if (next.customSeries !== state.customSeries) {
+    next.redirectSources = indexRedirects(next.customSeries.values());
+  }
+  const changedSeries = [...(changes.entries ?? []), ...(changes.customSeries ?? [])];
+  const isReading = (id: string) => findEntry(next, id)?.status === 'reading';
+  if (changedSeries.some(({ id }) => isReading(id) !== state.readingIds.has(id))) {
+    next.readingIds = new Set(listEntries(next, 'reading').map(({ id }) => id));
+  }
+  return next;
 }

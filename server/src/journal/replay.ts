@@ -35,7 +35,7 @@ export async function completeRestore(db: Database, journalDirectory: string) {
   for (const { at, withdrawal } of entries) {
     if (withdrawal.feature === 'accounts')
       await replayAccountWithdrawal(db, withdrawal, new Date(at));
-    else await replayListWithdrawal(db, withdrawal, new Date(at));
+    else await replayListWithdrawal(db, withdrawal);
   }
   await db.updateTable('serverState').set({ epoch: randomUUID() }).execute();
   return { replayedCount: entries.length, truncatedLines };

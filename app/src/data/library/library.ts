@@ -2,8 +2,10 @@ import { createChangeSet } from '@tracker/core/library/create-change-set';
 import type { LibraryAction } from '@tracker/core/library/edit';
 import { invertEdit } from '@tracker/core/library/invert-edit';
 import { findExceededLimit, type PlanLimit } from '@tracker/core/library/plan-limits';
+import type { LibraryState } from '@tracker/core/library/state';
 import { getPlan, type Plan } from '@tracker/core/plan';
 import { countRows, ROW_KINDS, type ChangeSet } from '@tracker/core/sync/change-set';
+import { createStore } from 'zustand/vanilla';
 import type { DeviceServices } from '../../platform/device-services.ts';
 import type { SqlDatabase } from '../../platform/sql-database.ts';
 import { runTransaction } from '../sqlite/connection.ts';
@@ -23,6 +25,9 @@ export function createLibrary(
   onCommit: () => void,
 ) {
   const { database, enqueueTask, stateStore, checkpointStore } = storage;
+  const lastActionStore = createStore<{ before: LibraryState; after: LibraryState } | null>(
+    () => null,
+  );
 
   function getCorrectedTime(): number {
     return device.getTime() + (checkpointStore.getState().clockOffset ?? 0);
@@ -45,6 +50,7 @@ export function createLibrary(
     if (countRows(merge.changes) > 0) {
       await runTransaction(database, () => writeMerge(database, merge));
       stateStore.setState(after, true);
+      lastActionStore.setState({ before, after }, true);
       onCommit();
     }
     const inverse: LibraryAction = (current) => invertEdit(edit, { before, after, current });
@@ -67,6 +73,8 @@ export function createLibrary(
   return {
     stateStore,
     checkpointStore,
+    /** The latest action committed on this device; a sync or a restore does not change it. */
+    lastActionStore,
     getState: stateStore.getState,
     getTime: getCorrectedTime,
     getPlan: getCurrentPlan,
