@@ -1,4 +1,45 @@
 import { defineStrings } from '../define-strings.ts';
 
-// SCAFFOLD
-export const search = defineStrings({ en: {}, fr: {} });
+export const search = defineStrings({
+  en: {
+    label: 'Search series',
+    prompt: {
+      title: 'Any name will do',
+      message:
+        'Type two letters or more: the English title, the original one, or just the initials. Typos are fine.',
+    },
+    aliasResult: '{{title}}, also known as {{alias}}',
+    limited: {
+      title: 'Limited results',
+      message: 'We can’t reach the server, so these come from the catalogue on this device.',
+    },
+    empty: { title: 'No series found', message: 'Try another of its names, or fewer words.' },
+    addCustom: 'Add it as a custom series',
+    failed: 'The search didn’t work',
+    add: 'Add {{title}} to your library',
+    added: '{{title}} added to Plan to read',
+    owned: 'In your library: {{title}}',
+  },
+  fr: {
+    label: 'Rechercher une série',
+    prompt: {
+      title: 'Peu importe le titre',
+      message:
+        'Saisissez au moins deux lettres : titre français, anglais, original, ou simples initiales. Les fautes de frappe sont permises.',
+    },
+    aliasResult: '{{title}}, aussi connue sous le titre {{alias}}',
+    limited: {
+      title: 'Résultats limités',
+      message: 'Le serveur est injoignable : ils proviennent du catalogue de cet appareil.',
+    },
+    empty: {
+      title: 'Aucune série trouvée',
+      message: 'Essayez un autre de ses titres, ou moins de mots.',
+    },
+    addCustom: 'Créer une série personnalisée',
+    failed: 'La recherche a échoué',
+    add: 'Ajouter {{title}} à votre bibliothèque',
+    added: '{{title}} ajoutée à vos séries à lire',
+    owned: 'Dans votre bibliothèque : {{title}}',
+  },
+});
