@@ -1,2 +1,16 @@
-// SCAFFOLD
-export interface AppleSignIn {}
+import type { AppleCredential } from '@tracker/core/api/account';
+import type { ComponentType } from 'react';
+
+export interface AppleButtonProps {
+  /** The accessible name, in the app's language. */
+  label: string;
+  onPress: () => void;
+}
+
+export interface AppleSignIn {
+  isAvailable: () => Promise<boolean>;
+  /** Opens the system's sign-in sheet. Resolves to null if the reader cancels. */
+  requestCredential: (nonce: string) => Promise<AppleCredential | null>;
+  /** Render it only where `isAvailable` resolves to true. */
+  Button: ComponentType<AppleButtonProps>;
+}

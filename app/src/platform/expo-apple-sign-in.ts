@@ -1,4 +1,0 @@
-import type { AppleSignIn } from './apple-sign-in.ts';
-
-// SCAFFOLD
-export const expoAppleSignIn: AppleSignIn = {};
