@@ -20,8 +20,7 @@ export type RootStackParamList = {
   Banners: undefined;
   ShareTopFive: undefined;
   Lists: undefined;
-  /** Without `listId` it creates a list, which starts with `seriesId` if given. */
-  ListEditor: { listId?: string; seriesId?: string } | undefined;
+  ListEditor: { listId: string };
   Import: undefined;
 };
 
@@ -45,7 +44,7 @@ export const LINKING_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     Banners: 'banners',
     ShareTopFive: 'top-five',
     Lists: 'lists',
-    ListEditor: 'list/:listId?',
+    ListEditor: 'list/:listId',
     Import: 'import',
   },
 };
