@@ -5,14 +5,14 @@ import { ROOT_DIRECTORY } from './web-build.ts';
 
 const POLL_INTERVAL_MS = 100;
 
-/** Runs `script` with only `environment`, and resolves once its `/health` answers. */
+/** Runs Node with `nodeArguments` and only `environment`, and resolves once its `/health` answers. */
 export async function startChildServer(
-  script: string,
+  nodeArguments: string[],
   port: number,
   environment: Record<string, string | undefined>,
 ) {
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [script], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_DIRECTORY,
     env: { ...environment, NODE_ENV: 'production', HOST: '127.0.0.1', PORT: String(port) },
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -25,7 +25,7 @@ export async function startChildServer(
       () => false,
     ))
   ) {
-    if (child.exitCode !== null) throw new Error(`${script} exited with code ${child.exitCode}`);
+    if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}`);
     await delay(POLL_INTERVAL_MS);
   }
   return {

@@ -1,12 +1,12 @@
 import cors from '@fastify/cors';
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from '../config.ts';
 import { HttpError, sendJsonError } from './errors.ts';
-import { createLoggerOptions } from './logging.ts';
+import { createLoggerOptions, logResponse } from './logging.ts';
+import { setSecurityHeaders } from './security-headers.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -15,6 +15,7 @@ const PREFLIGHT_MAX_AGE_SECONDS = 7_200;
 export async function createHttpApp(config: Config) {
   const app = Fastify({
     logger: createLoggerOptions(config.LOG_LEVEL),
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
@@ -27,23 +28,8 @@ export async function createHttpApp(config: Config) {
     sendJsonError(new HttpError(404, 'not_found', 'No such route'), request, reply),
   );
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'none'"],
-        styleSrc: ["'self'"],
-        fontSrc: ["'self'"],
-        imgSrc: ["'self'", 'data:'],
-        formAction: ["'self'"],
-        baseUri: ["'none'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-    // The web app runs on another origin and draws covers from this one.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    referrerPolicy: { policy: 'same-origin' },
-  });
+  app.addHook('onRequest', setSecurityHeaders);
+  app.addHook('onResponse', logResponse);
   await app.register(cors, {
     origin: config.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],

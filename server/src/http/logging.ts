@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyRequest, onResponseHookHandler } from 'fastify';
 import type { Config } from '../config.ts';
 
 /** Serializers are allowlists: URLs hold slugs and queries, and driver errors hold row values. */
@@ -19,3 +19,9 @@ export function createLoggerOptions(level: Config['LOG_LEVEL']) {
     },
   };
 }
+
+export const logResponse: onResponseHookHandler = (request, reply, done) => {
+  const durationMs = Math.round(reply.elapsedTime);
+  request.log.info({ req: request, status: reply.statusCode, durationMs }, 'Request completed');
+  done();
+};

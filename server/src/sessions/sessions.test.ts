@@ -59,6 +59,7 @@ test('a token for another audience is refused', async () => {
 
 test('an expired token is refused', async () => {
   const { token } = await createReader(stack);
+  expect(await getSyncStatusCode(token)).toBe(200);
   stack.clock.offsetMs = 2 * 3_600_000;
   onTestFinished(() => void (stack.clock.offsetMs = 0));
 

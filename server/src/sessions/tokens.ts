@@ -1,8 +1,10 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'session';
 const TOKEN_LIFETIME_SECONDS = 3_600;
+const VERIFIED_TOKEN_CACHE_SIZE = 5_000;
 
 export interface Session {
   userId: string;
@@ -27,6 +29,11 @@ export async function createSessionTokens(
     ['sign', 'verify'],
   );
 
+  // A phone sends one token many times, and each WebCrypto call is a thread pool round trip.
+  const verifiedTokens = new LRUCache<string, { session: Session; expiresAt: number }>({
+    max: VERIFIED_TOKEN_CACHE_SIZE,
+  });
+
   return {
     signToken: ({ userId, credentialId }) =>
       new SignJWT({ sid: credentialId })
@@ -37,14 +44,18 @@ export async function createSessionTokens(
         .sign(key),
 
     async verifyToken(token) {
+      const verified = verifiedTokens.get(token);
+      if (verified && getTime() < verified.expiresAt) return verified.session;
       try {
-        const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, key, {
+        const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, key, {
           algorithms: [ALGORITHM],
           audience: AUDIENCE,
           requiredClaims: ['sub', 'sid', 'exp'],
           currentDate: new Date(getTime()),
         });
-        return { userId: payload.sub, credentialId: payload.sid };
+        const session = { userId: payload.sub, credentialId: payload.sid };
+        verifiedTokens.set(token, { session, expiresAt: payload.exp * 1000 });
+        return session;
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;
         throw error;

@@ -24,9 +24,10 @@ type ResultRow = SyncAccount &
 function buildLookup(kind: TableKind, index: number): string {
   const selectList = kind === 'events' ? 'id, series_id as "seriesId"' : buildSelectList(kind);
   // `limit 1` keeps this one primary key lookup per id, whatever the table statistics say.
+  // The subselect hides the array's length, which would make PostgreSQL plan each call anew.
   return `, (
     select json_agg(stored)
-    from unnest($${index + 2}::text[]) as requested_id,
+    from unnest((select $${index + 2}::text[])) as requested_id,
       lateral (
         select ${selectList} from ${TABLES[kind].name}
         where user_id = $1 and id = requested_id limit 1
