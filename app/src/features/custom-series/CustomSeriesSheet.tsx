@@ -1,4 +1,39 @@
-// SCAFFOLD: creates a custom series, then opens it.
-export function CustomSeriesSheet(_props: { initialTitle?: string; onClose: () => void }) {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { addCustomSeries } from '@tracker/core/library/actions/custom-series';
+import type { CustomSeriesDetails } from '@tracker/core/library/custom-series-form';
+import { createCustomSeriesId } from '@tracker/core/sync/values';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/hooks/use-runtime.ts';
+import { useSheetAction } from '../../data/hooks/use-sheet-action.ts';
+import { CustomSeriesForm } from './CustomSeriesForm.tsx';
+
+interface CustomSeriesSheetProps {
+  initialTitle?: string;
+  onClose: () => void;
+}
+
+/** Creates a custom series, then opens it. */
+export function CustomSeriesSheet({ initialTitle = '', onClose }: CustomSeriesSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { services } = useRuntime();
+  const { submitAction, saveError } = useSheetAction(onClose);
+
+  const createSeries = (details: CustomSeriesDetails) => {
+    const seriesId = createCustomSeriesId(services.createId());
+    void submitAction(addCustomSeries(seriesId, details), {
+      onCommit: () => navigation.navigate('SeriesDetail', { seriesId }),
+    });
+  };
+
+  return (
+    <CustomSeriesForm
+      title={t('customSeries.add')}
+      saveLabel={t('customSeries.addToLibrary')}
+      initialDetails={{ title: initialTitle, type: null, chapterCount: null }}
+      saveError={saveError}
+      onSave={createSeries}
+      onClose={onClose}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { MAX_CHAPTER } from '../../limits.ts';
 import type { ChapterChange, LibraryAction } from '../edit.ts';
 import { findEntry, getChapter, listHeadEvents } from '../selectors.ts';
 import { setStatus, updateEntry } from './entries.ts';
@@ -6,13 +7,21 @@ function changeChapter(change: ChapterChange, entryAction: LibraryAction): Libra
   return (state, context) => ({ ...entryAction(state, context), chapterChanges: [change] });
 }
 
+/** Moves a planned or absent series to reading; any other entry keeps its status. */
+function startReading(seriesId: string): LibraryAction {
+  return (state, context) => {
+    const isStarting = (findEntry(state, seriesId)?.status ?? 'plan') === 'plan';
+    const action = isStarting ? setStatus(seriesId, 'reading') : updateEntry(seriesId, {});
+    return action(state, context);
+  };
+}
+
 /** +1. It also moves a planned or absent series to reading. */
 export function incrementChapter(seriesId: string): LibraryAction {
   return (state, context) => {
     const to = Math.floor(getChapter(state, seriesId)) + 1;
-    const isStarting = (findEntry(state, seriesId)?.status ?? 'plan') === 'plan';
-    const entryAction = isStarting ? setStatus(seriesId, 'reading') : updateEntry(seriesId, {});
-    return changeChapter({ seriesId, to, source: 'tap' }, entryAction)(state, context);
+    if (to > MAX_CHAPTER) return {};
+    return changeChapter({ seriesId, to, source: 'tap' }, startReading(seriesId))(state, context);
   };
 }
 
@@ -39,5 +48,13 @@ export function setChapter(seriesId: string, to: number): LibraryAction {
       state,
       context,
     );
+  };
+}
+
+/** A typed number or "Caught up". Like +1, an advance starts a planned or absent series. */
+export function logChapter(seriesId: string, to: number): LibraryAction {
+  return (state, context) => {
+    if (to <= getChapter(state, seriesId)) return setChapter(seriesId, to)(state, context);
+    return changeChapter({ seriesId, to, source: 'set' }, startReading(seriesId))(state, context);
   };
 }

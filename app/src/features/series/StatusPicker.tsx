@@ -1,0 +1,60 @@
+import { READING_STATUSES, type ReadingStatus } from '@tracker/core/sync/values';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../../ui/create-styles.ts';
+import { Icon } from '../../ui/Icon.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { RADIUS, SPACING } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { STATUS_ICONS } from './status-icons.ts';
+
+interface StatusPickerProps {
+  status: ReadingStatus | undefined;
+  /** Not called for the current status. */
+  onSelect: (status: ReadingStatus) => void;
+}
+
+export function StatusPicker({ status, onSelect }: StatusPickerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('series.status.label')} style={styles.group}>
+      {READING_STATUSES.map((option) => {
+        const isSelected = option === status;
+        const label = t(`common.status.${option}`);
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            label={label}
+            aria-checked={isSelected}
+            onPress={() => {
+              if (!isSelected) onSelect(option);
+            }}
+            style={[styles.option, isSelected && styles.selected]}
+          >
+            <Icon icon={STATUS_ICONS[option]} color={isSelected ? 'background' : 'textMuted'} />
+            <Text variant="badge" color={isSelected ? 'background' : 'text'}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  option: {
+    flexGrow: 1,
+    minWidth: 60,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.surfaceRaised,
+  },
+  selected: { backgroundColor: colors.text },
+}));
