@@ -1,8 +1,8 @@
 import type { Series } from '../catalogue/series.ts';
-import { createNameKey, foldName } from '../search/fold.ts';
+import { foldName } from '../search/fold.ts';
 import type { Entry } from '../sync/records.ts';
 import type { ReadingStatus } from '../sync/values.ts';
-import { listEntries } from './selectors.ts';
+import { getChapter, listEntries } from './selectors.ts';
 import { createSeriesDisplay, type SeriesDisplay } from './series-display.ts';
 import type { LibraryState } from './state.ts';
 
@@ -12,6 +12,7 @@ export type LibrarySort = (typeof LIBRARY_SORTS)[number];
 export interface LibraryRow {
   entry: Entry;
   series: SeriesDisplay;
+  chapter: number;
   /** The folded title. Comparing these is much faster than Intl.Collator on Hermes. */
   titleKey: string;
 }
@@ -26,7 +27,12 @@ export function listLibraryRows(
       customSeries: state.customSeries.get(entry.id),
       displayTitle: entry.displayTitle,
     });
-    return { entry, series, titleKey: foldName(series.title) };
+    return {
+      entry,
+      series,
+      chapter: getChapter(state, entry.id),
+      titleKey: foldName(series.title),
+    };
   });
 }
 
@@ -51,13 +57,9 @@ export function sortRows(rows: readonly LibraryRow[], sort: LibrarySort): Librar
   );
 }
 
-/** The rows with a name that matches `query`. A blank query matches every row. */
-export function searchRows(rows: readonly LibraryRow[], query: string): readonly LibraryRow[] {
-  const queryKey = createNameKey(query);
-  if (queryKey === '') return rows;
-  return rows.filter(({ series }) =>
-    series.names.some((name) => createNameKey(name).includes(queryKey)),
-  );
+/** A null `status` keeps every row. */
+export function filterRowsByStatus(rows: readonly LibraryRow[], status: ReadingStatus | null) {
+  return status ? rows.filter(({ entry }) => entry.status === status) : rows;
 }
 
 /** The rows that have all of `genres`. */

@@ -25,9 +25,10 @@ interface ChapterButtonProps {
   series: Pick<SeriesDisplay, 'id' | 'title'>;
   /** The drawn size; the touch target is never under 44 points. */
   size: number;
+  onStep?: () => void;
 }
 
-function useStepChapter(seriesId: string) {
+function useStepChapter(seriesId: string, onStep?: () => void) {
   const { t } = useTranslation();
   const { formatChapter } = useFormatters();
   const { library } = useRuntime();
@@ -37,15 +38,16 @@ function useStepChapter(seriesId: string) {
     AccessibilityInfo.announceForAccessibility(t('series.chapter.long', { chapter }));
   };
   return (action: LibraryAction) => {
+    onStep?.();
     playTapHaptic();
     void runAction(action, { onCommit: announceChapter });
   };
 }
 
-export function IncrementButton({ series, size }: ChapterButtonProps) {
+export function IncrementButton({ series, size, onStep }: ChapterButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const stepChapter = useStepChapter(series.id);
+  const stepChapter = useStepChapter(series.id, onStep);
   const isDisabled = useLibrary((state) => getChapter(state, series.id) >= MAX_CHAPTER);
   const pressDepth = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
@@ -69,10 +71,10 @@ export function IncrementButton({ series, size }: ChapterButtonProps) {
   );
 }
 
-export function DecrementButton({ series, size }: ChapterButtonProps) {
+export function DecrementButton({ series, size, onStep }: ChapterButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const stepChapter = useStepChapter(series.id);
+  const stepChapter = useStepChapter(series.id, onStep);
   const isDisabled = useLibrary((state) => getChapter(state, series.id) === 0);
   return (
     <Touchable
@@ -91,7 +93,7 @@ export function DecrementButton({ series, size }: ChapterButtonProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
+  target: { alignItems: 'center', justifyContent: 'center' },
   decrement: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,10 +3,34 @@ import { resolveSeriesId } from '@tracker/core/library/selectors';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLibrary } from '../../data/hooks/use-library.ts';
+import { useSeries } from '../../data/hooks/use-series.ts';
 import type { RootStackParamList } from '../../navigation/routes.ts';
 import { BackButton, Screen } from '../../ui/Screen.tsx';
 import { SPACING } from '../../ui/theme.ts';
+import { useSeriesRefresh } from '../catalogue/use-series-refresh.ts';
+import { MissingSeries } from './MissingSeries.tsx';
 import { SeriesDetail } from './SeriesDetail.tsx';
+import { SeriesSkeleton } from './SeriesSkeleton.tsx';
+
+function SeriesContent({ seriesId, showNote = false }: RootStackParamList['SeriesDetail']) {
+  const isOnDevice = useSeries(seriesId) !== undefined;
+  // An entry can be edited even when its series cannot be loaded.
+  const hasEntry = useLibrary(
+    (state) => state.entries.has(seriesId) || state.customSeries.has(seriesId),
+  );
+  const { isLoading, error, refetch } = useSeriesRefresh(seriesId);
+  const isPending = isLoading && !error;
+  const missingSeries = <MissingSeries error={error} onRetry={() => void refetch()} />;
+
+  if (!isOnDevice && !hasEntry) return isPending ? <SeriesSkeleton /> : missingSeries;
+  return (
+    <SeriesDetail
+      seriesId={seriesId}
+      showsNoteOnHold={showNote}
+      fallback={error && missingSeries}
+    />
+  );
+}
 
 export function SeriesDetailScreen({
   route: { params },
@@ -18,7 +42,7 @@ export function SeriesDetailScreen({
       <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
         <BackButton variant="secondary" />
       </View>
-      <SeriesDetail key={seriesId} seriesId={seriesId} showsNoteOnHold={params.showNote ?? false} fallback={null} />
+      <SeriesContent key={seriesId} seriesId={seriesId} showNote={params.showNote} />
     </Screen>
   );
 }

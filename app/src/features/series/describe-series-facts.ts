@@ -7,7 +7,7 @@ type SeriesFacts = Pick<Series, 'type' | 'authors' | 'year' | 'pubStatus' | 'lat
 export function describeSeriesFacts(series: SeriesFacts, t: TFunction): string {
   const { type, authors, year, pubStatus, latestChapter } = series;
   const [first, second] = authors;
-  const authorNames = second ? t('series.facts.twoAuthors', { first, second }) : first;
+  const authorNames = first && second ? t('series.facts.twoAuthors', { first, second }) : first;
   const introduction = [
     t(`series.facts.type.${type}`),
     authorNames ? t('series.facts.authors', { names: authorNames }) : '',

@@ -1,4 +1,126 @@
 import { defineStrings } from '../define-strings.ts';
 
-// SCAFFOLD
-export const library = defineStrings({ en: {}, fr: {} });
+export const library = defineStrings({
+  en: {
+    search: 'Search your library',
+    allStatuses: 'All',
+    sort: {
+      label: 'Sort by',
+      current: 'Sort by: {{title}}',
+      updated: 'Last updated',
+      title: 'Title',
+      rating: 'Rating',
+      added: 'Date added',
+    },
+    genres: {
+      label: 'Genres',
+      active: 'Genres ({{total}})',
+      title: 'Filter by genre',
+      hint: 'Shows the series that have every genre you pick.',
+      none: 'There are no genres to pick from here.',
+      show_one: 'Show {{count, number}} series',
+      show_other: 'Show {{count, number}} series',
+      clear: 'Clear genres',
+    },
+    empty: {
+      title: 'Your library is empty',
+      message: 'Add what you’re reading, or bring your list over from another tracker.',
+      pickerMessage: 'Add series from Explore, then pick them here.',
+      import: 'Import a library',
+    },
+    emptyStatus: {
+      title: 'Nothing here yet',
+      message: 'Open a series and choose “{{status}}” to see it here.',
+    },
+    noMatch: {
+      title: 'No match in your library',
+      message: 'Try another name, another status or fewer genres.',
+      pickerMessage: 'Try another of its names.',
+      clear: 'Clear filters',
+    },
+    selection: {
+      start: 'Select several',
+      end: 'Stop selecting',
+      all: 'Select all',
+      none: 'Select none',
+      count_one: '{{count, number}} selected',
+      count_other: '{{count, number}} selected',
+      changeStatus: 'Change status',
+      moveTo_one: 'Move {{count, number}} series to',
+      moveTo_other: 'Move {{count, number}} series to',
+    },
+    remove: {
+      action: 'Remove from library',
+      question_one: 'Remove {{title}}?',
+      question_other: 'Remove {{count, number}} series?',
+      message_one: 'If you add it again, your chapter, rating and notes come back.',
+      message_other: 'If you add one again, its chapter, rating and notes come back.',
+      customMessage: 'A series of your own isn’t in the catalogue, so only Undo brings it back.',
+      confirm: 'Remove',
+      done_one: 'Removed {{title}}',
+      done_other: 'Removed {{count, number}} series',
+    },
+  },
+  fr: {
+    search: 'Chercher dans vos séries',
+    allStatuses: 'Tout',
+    sort: {
+      label: 'Trier par',
+      current: 'Trier par : {{title}}',
+      updated: 'Activité récente',
+      title: 'Titre',
+      rating: 'Note',
+      added: 'Date d’ajout',
+    },
+    genres: {
+      label: 'Genres',
+      active: 'Genres ({{total}})',
+      title: 'Filtrer par genre',
+      hint: 'Affiche les séries qui réunissent tous les genres choisis.',
+      none: 'Aucun genre à choisir ici.',
+      show_one: 'Afficher {{count, number}} série',
+      show_other: 'Afficher {{count, number}} séries',
+      clear: 'Effacer les genres',
+    },
+    empty: {
+      title: 'Votre bibliothèque est vide',
+      message: 'Ajoutez vos lectures, ou récupérez votre liste depuis une autre application.',
+      pickerMessage: 'Ajoutez des séries depuis Explorer, puis choisissez-les ici.',
+      import: 'Importer une liste',
+    },
+    emptyStatus: {
+      title: 'Rien pour l’instant',
+      message: 'Ouvrez une série et choisissez « {{status}} » pour la retrouver ici.',
+    },
+    noMatch: {
+      title: 'Aucun résultat dans vos séries',
+      message: 'Essayez un autre titre, un autre statut ou moins de genres.',
+      pickerMessage: 'Essayez un autre de ses titres.',
+      clear: 'Effacer les filtres',
+    },
+    selection: {
+      start: 'Sélectionner plusieurs séries',
+      end: 'Quitter la sélection',
+      all: 'Tout sélectionner',
+      none: 'Tout désélectionner',
+      count_one: '{{count, number}} série',
+      count_other: '{{count, number}} séries',
+      changeStatus: 'Changer le statut',
+      moveTo_one: 'Classer {{count, number}} série dans',
+      moveTo_other: 'Classer {{count, number}} séries dans',
+    },
+    remove: {
+      action: 'Retirer de la bibliothèque',
+      question_one: 'Retirer {{title}} ?',
+      question_other: 'Retirer {{count, number}} séries ?',
+      message_one: 'Si vous la rajoutez, vous retrouverez votre chapitre, votre note et vos mémos.',
+      message_other:
+        'Si vous en rajoutez une, vous retrouverez son chapitre, sa note et ses mémos.',
+      customMessage:
+        'Une série personnelle ne figure pas au catalogue : une fois le délai d’annulation passé, vous ne pourrez plus la retrouver.',
+      confirm: 'Retirer',
+      done_one: 'Série retirée : {{title}}',
+      done_other: '{{count, number}} séries retirées',
+    },
+  },
+});
