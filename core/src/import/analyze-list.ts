@@ -3,7 +3,8 @@ import { interpretRows } from './interpret-rows.ts';
 import { matchRows, type CatalogueLookup, type RowMatch } from './match-rows.ts';
 import { ImportFileError, type RefusalCode, type RowProblem } from './problems.ts';
 import { scaleProgress, type ReportProgress } from './progress.ts';
-import type { RawList } from './rows.ts';
+import { isTypedFormat, type RawList } from './rows.ts';
+import { suggestCloseSpellings } from './suggest-spellings.ts';
 
 /** The share of a text file's lines that must look like series. */
 const MIN_RECOGNIZED_SHARE = 0.2;
@@ -28,7 +29,15 @@ export async function analyzeList(
     conventions,
     scaleProgress(reportProgress, 0, 0.3),
   );
-  const matches = await matchRows(rows, list.format, lookup, scaleProgress(reportProgress, 0.3, 1));
+  const exactMatches = await matchRows(
+    rows,
+    list.format,
+    lookup,
+    scaleProgress(reportProgress, 0.3, 0.8),
+  );
+  const matches = isTypedFormat(list.format)
+    ? await suggestCloseSpellings(exactMatches, lookup, scaleProgress(reportProgress, 0.8, 1))
+    : exactMatches;
 
   // Any text parses as notes, so a file of prose or code must not become a list of custom series.
   if (list.format === 'notes' && !list.isPasted) {

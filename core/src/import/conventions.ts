@@ -1,6 +1,7 @@
 import type { ReadingStatus } from '../sync/values.ts';
 import { detectDateOrder, type DateOrder, type DateOrders } from './fields/date.ts';
 import { COMMON_RATING_SCALES, listFittingScales } from './fields/rating.ts';
+import { parseStatus } from './fields/status.ts';
 import type { RawList } from './rows.ts';
 
 /** The reader's answers to what a file leaves open. */
@@ -13,7 +14,7 @@ export interface ReadOptions {
 
 /** What the file leaves open, each with the value in use. The preview asks about these. */
 export interface OpenQuestions {
-  status?: { rowCount: number; value: ReadingStatus | undefined };
+  status?: { rowCount: number };
   ratingScale?: { choices: number[]; value: number };
   dateOrder?: { example: string; value: DateOrder };
 }
@@ -24,6 +25,15 @@ export interface Conventions {
   ratingScale: number;
   dateOrders: DateOrders;
   questions: OpenQuestions;
+}
+
+/** MangaUpdates exports one file per list, and only the file's name can say which. */
+export function createInitialOptions(list: RawList, fileName: string | null): ReadOptions {
+  if (list.format !== 'mangaupdates') return {};
+  const listName = /(?:^|[^a-z])(read|wish|complete|unfinished|hold)/i.exec(fileName ?? '')?.[1];
+  return {
+    defaultStatus: listName?.toLowerCase() === 'read' ? 'reading' : parseStatus(listName ?? ''),
+  };
 }
 
 function inferRatingScale(list: RawList, options: ReadOptions) {
@@ -63,7 +73,7 @@ export function inferConventions(list: RawList, options: ReadOptions): Conventio
     ratingScale: ratingScale.value,
     dateOrders: dateOrders.orders,
     questions: {
-      status: rowCount > 0 ? { rowCount, value: options.defaultStatus } : undefined,
+      status: rowCount > 0 ? { rowCount } : undefined,
       ratingScale: ratingScale.question,
       dateOrder: dateOrders.question,
     },

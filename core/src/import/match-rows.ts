@@ -11,6 +11,7 @@ const MAX_SUGGESTIONS = 6;
 export interface CatalogueLookup {
   readSeries: (ids: readonly string[]) => Promise<Series[]>;
   findIdsByNameKeys: (keys: readonly string[]) => Promise<string[]>;
+  searchSeries: (text: string) => Promise<{ series: Series; matched: string }[]>;
 }
 
 /** A series to offer in the review, with the parse of the row that leads to it. */

@@ -1,5 +1,3 @@
-import { catalogueSeriesIdSchema } from '../catalogue/series.ts';
-
 // A source id is `<database>:<id>`, for example `mal:2`. A row has at most one per database.
 
 export type SourceDatabase = 'mangaupdates' | 'mal' | 'anilist' | 'comick';
@@ -7,14 +5,19 @@ export type SourceDatabase = 'mangaupdates' | 'mal' | 'anilist' | 'comick';
 /** Returns no id for an empty, zero or malformed `id`. */
 export function createSourceIds(database: SourceDatabase, id?: string | number | null): string[] {
   const text = String(id ?? '').trim();
-  return /^[\w-]{1,32}$/.test(text) && text !== '0' ? [`${database}:${text}`] : [];
+  const idPattern = database === 'comick' ? /^[\w-]{1,32}$/ : /^[1-9]\d{0,14}$/;
+  return idPattern.test(text) ? [`${database}:${text}`] : [];
 }
 
-/** Accepts a decimal id or a series link. The ids in `series.html?id=` links are unrelated. */
+/**
+ * Accepts a series link, the base-36 slug of one, or a decimal id. Ids of up to six digits, as in
+ * `series.html?id=` links, belong to an older and unrelated numbering.
+ */
 export function parseMangaUpdatesId(text: string): string | null {
-  const slug = /mangaupdates\.com\/series\/([a-z\d]+)/i.exec(text)?.[1];
-  const id = slug ? String(parseInt(slug, 36)) : text.trim();
-  return id && catalogueSeriesIdSchema.safeParse(id).success ? id : null;
+  if (/^\d+$/.test(text)) return text.length > 6 ? text : null;
+  const slugMatch =
+    /mangaupdates\.com\/series\/([a-z\d]+)/i.exec(text) ?? /^([a-z\d]{5,7})$/.exec(text);
+  return slugMatch?.[1] ? String(parseInt(slugMatch[1], 36)) : null;
 }
 
 function getDatabase(sourceId: string): string {

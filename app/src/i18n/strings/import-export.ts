@@ -1,4 +1,359 @@
 import { defineStrings } from '../define-strings.ts';
+import { importProblems } from './import-problems.ts';
 
-// SCAFFOLD
-export const importExport = defineStrings({ en: {}, fr: {} });
+const TRACKER_NAMES = {
+  myanimelist: 'MyAnimeList',
+  anilist: 'AniList',
+  mihon: 'Mihon, Tachiyomi',
+  comick: 'Comick',
+  kenmei: 'Kenmei',
+  mangaupdates: 'MangaUpdates',
+};
+
+export const importExport = defineStrings({
+  en: {
+    title: 'Import',
+    startOver: 'Start over',
+    problems: importProblems.en,
+    rows: {
+      import: {
+        title: 'Import a library',
+        description: 'From another app, a spreadsheet, notes or a backup',
+      },
+      backup: {
+        title: 'Export a backup',
+        description: 'Everything, with notes, lists and history',
+      },
+      csv: { title: 'Export to a spreadsheet', description: 'Your library as a CSV file' },
+      exportFailed: 'The export failed. Check that your device has free space, then try again.',
+    },
+    start: {
+      title: 'Bring your library',
+      message:
+        'Chapters, statuses, ratings and notes come with you. You see it all before anything is saved.',
+      chooseFile: 'Choose a file',
+      privacy: 'Your file never leaves this device.',
+      sources: 'What you can bring',
+    },
+    source: {
+      ...TRACKER_NAMES,
+      csv: 'Your spreadsheet',
+      notes: 'Your notes',
+      backup: 'A backup from this app',
+    },
+    sourceHint: {
+      myanimelist: 'Your manga list export, compressed or not',
+      mihon: 'A .tachibk or .proto.gz backup',
+      anilist: 'A JSON export of your manga list, with titles',
+      comick: 'The CSV export of your list',
+      kenmei: 'The CSV export of your dashboard',
+      mangaupdates: 'An exported list, one list at a time',
+      csv: 'A CSV with columns such as Title, Chapter, Status',
+      backup: 'Restores notes, lists and history too',
+    },
+    paste: {
+      title: 'Paste notes',
+      label: 'One series per line',
+      example: 'Solo Leveling - ch 120\nTower of God 550, on hold\nThe Horizon (completed) 9/10',
+      hint: 'A line such as “Dropped:” applies to the series under it.',
+      submit: 'Preview',
+    },
+    stage: {
+      reading: 'Reading your list',
+      matching: 'Finding your series',
+      saving: 'Filling your library',
+      undoing: 'Undoing the import',
+    },
+    catalogue: {
+      downloading: {
+        title: 'Getting the catalogue',
+        message: 'Your list is matched on this device as soon as it is here. {{series}} so far.',
+      },
+      incomplete: {
+        title: 'The catalogue is not all here yet',
+        message:
+          'This device has {{series}}. Check your connection and try again in a moment, or the missing ones will be added as custom series.',
+      },
+      skip: 'Continue anyway',
+    },
+    preview: {
+      tabs: 'Rows of the file',
+      confirm_one: 'Import {{count, number}} series',
+      confirm_other: 'Import {{count, number}} series',
+      nothingNew: 'Nothing new to import',
+      chooseList: 'Choose which list this is',
+      heldTitle_one: '{{count, number}} series will go on hold',
+      heldTitle_other: '{{count, number}} series will go on hold',
+      heldMessage:
+        'The free plan has {{limit}} reading places, and your most recent reads get them. The rest keep their progress.',
+      offerPro: 'Read them all with Pro',
+      existingTitle_one: '{{count, number}} is already in your library',
+      existingTitle_other: '{{count, number}} are already in your library',
+      existingUpdated_one: '{{count, number}} will be updated. Your progress never goes down.',
+      existingUpdated_other: '{{count, number}} will be updated. Your progress never goes down.',
+      existingUnchanged: 'Nothing changes there. Your progress never goes down.',
+      preferFile: 'Use the file’s status and rating',
+      conflicts_one: 'They differ from yours for {{count, number}} series.',
+      conflicts_other: 'They differ from yours for {{count, number}} series.',
+      ignoredColumns: 'Columns left out: {{names}}',
+      knownColumns: 'To bring one, name it Chapter, Status, Rating, Notes or Last read.',
+    },
+    question: {
+      list: 'Which MangaUpdates list is this?',
+      status_one: 'Status for {{count, number}} series without one',
+      status_other: 'Status for {{count, number}} series without one',
+      automatic: 'Automatic',
+      automaticHint: 'Automatic is Reading if it has a chapter, and Plan to read if not.',
+      ratingScale: 'How are your ratings counted?',
+      outOf: 'Out of {{scale}}',
+      dateOrder: 'What comes first in {{example}}?',
+      day_first: 'The day',
+      month_first: 'The month',
+    },
+    tab: {
+      review: {
+        label: 'To review',
+        hint: 'Tap the right cover. Any that you skip become custom series, which you can link later.',
+      },
+      matched: { label: 'Matched', hint: 'Found in the catalogue.' },
+      custom: {
+        label: 'Custom',
+        hint: 'Not in the catalogue, like most Japanese manga. They are tracked as your own private series.',
+      },
+      merged: { label: 'Duplicates', hint: 'Listed more than once. The furthest chapter is kept.' },
+      refused: {
+        label: 'Not imported',
+        hint: 'Fix these and import again: nothing will be added twice.',
+      },
+      warnings: { label: 'To check', hint: 'These are imported, but one detail needs a look.' },
+    },
+    row: {
+      line: 'Line {{line}}',
+      entry: 'Entry {{line}}',
+      chapter: 'Ch. {{progress}}',
+      chapterCount: '{{total, number}} ch.',
+      rating_one: '{{count, number}} star',
+      rating_other: '{{count, number}} stars',
+      nameInFile: 'Listed as {{title}}',
+      unlink: 'Not {{title}}: keep as a custom series',
+      search: 'Find {{title}} in the catalogue',
+      searchTitle: 'Find it in the catalogue',
+      none: 'None of these',
+      keepCustom: 'Custom series',
+    },
+    backup: {
+      date: 'Backup from {{date}}',
+      noteCount: 'Notes',
+      listCount: 'Lists',
+      eventCount: 'History entries',
+      mergeTitle: 'It merges with your library',
+      mergeMessage:
+        'Where the two differ, the more recent change stays, as between two phones. This cannot be undone.',
+      confirm: 'Restore this backup',
+    },
+    result: {
+      imported_one: '{{count, number}} series imported',
+      imported_other: '{{count, number}} series imported',
+      restored: 'Backup restored',
+      message: 'Pick up right where you left off.',
+      openLibrary: 'Open my library',
+      undo: 'Undo the import',
+      undone: 'Import undone',
+    },
+    leave: {
+      title: 'Leave without importing?',
+      message: 'Nothing has been saved yet, and what you entered here will be lost.',
+      confirm: 'Leave',
+      cancel: 'Stay',
+    },
+    held: {
+      title_one: '{{count, number}} imported series is on hold',
+      title_other: '{{count, number}} imported series are on hold',
+      message: {
+        free: 'The free plan has {{limit}} reading places.',
+        pro: 'With Pro there is room for everything you read.',
+      },
+      action: { free: 'Resume with Pro', pro: 'Move back to Reading' },
+      resumed_one: '{{count, number}} series moved to Reading',
+      resumed_other: '{{count, number}} series moved to Reading',
+    },
+  },
+  fr: {
+    title: 'Importer',
+    startOver: 'Recommencer',
+    problems: importProblems.fr,
+    rows: {
+      import: {
+        title: 'Importer une bibliothèque',
+        description: 'Depuis une autre app, un tableur, des notes ou une sauvegarde',
+      },
+      backup: {
+        title: 'Exporter une sauvegarde',
+        description: 'Tout, y compris notes, listes et historique',
+      },
+      csv: { title: 'Exporter vers un tableur', description: 'Votre bibliothèque au format CSV' },
+      exportFailed:
+        'L’export a échoué. Vérifiez l’espace libre sur votre appareil, puis réessayez.',
+    },
+    start: {
+      title: 'Apportez votre bibliothèque',
+      message:
+        'Chapitres, statuts, notes et commentaires vous suivent. Vous vérifiez tout avant d’enregistrer.',
+      chooseFile: 'Choisir un fichier',
+      privacy: 'Votre fichier reste sur cet appareil.',
+      sources: 'Fichiers acceptés',
+    },
+    source: {
+      ...TRACKER_NAMES,
+      csv: 'Votre tableur',
+      notes: 'Vos notes',
+      backup: 'Une sauvegarde de cette app',
+    },
+    sourceHint: {
+      myanimelist: 'L’export de votre liste de mangas, compressé ou non',
+      mihon: 'Une sauvegarde .tachibk ou .proto.gz',
+      anilist: 'Un export JSON de vos mangas, avec les titres',
+      comick: 'L’export CSV de votre liste',
+      kenmei: 'L’export CSV de votre tableau de bord',
+      mangaupdates: 'Vos listes exportées, une à la fois',
+      csv: 'Un CSV avec des colonnes comme Titre, Chapitre, Statut',
+      backup: 'Restaure aussi notes, listes et historique',
+    },
+    paste: {
+      title: 'Coller des notes',
+      label: 'Une série par ligne',
+      example: 'Solo Leveling - ch 120\nTower of God 550, en pause\nThe Horizon (terminé) 9/10',
+      hint: 'Une ligne comme « Abandonnés : » vaut pour les séries qui suivent.',
+      submit: 'Voir l’aperçu',
+    },
+    stage: {
+      reading: 'Lecture de votre liste',
+      matching: 'Recherche de vos séries',
+      saving: 'Ajout à votre bibliothèque',
+      undoing: 'Annulation de l’import',
+    },
+    catalogue: {
+      downloading: {
+        title: 'Téléchargement du catalogue',
+        message:
+          'Vos séries seront reconnues sur cet appareil dès qu’il sera là. {{series}} pour l’instant.',
+      },
+      incomplete: {
+        title: 'Le catalogue est encore incomplet',
+        message:
+          'Cet appareil connaît {{series}}. Vérifiez votre connexion et réessayez dans un instant, sinon les séries manquantes deviendront des séries perso.',
+      },
+      skip: 'Continuer quand même',
+    },
+    preview: {
+      tabs: 'Lignes du fichier',
+      confirm_one: 'Importer {{count, number}} série',
+      confirm_other: 'Importer {{count, number}} séries',
+      nothingNew: 'Rien de nouveau à importer',
+      chooseList: 'Indiquez de quelle liste il s’agit',
+      heldTitle_one: '{{count, number}} série sera mise en pause',
+      heldTitle_other: '{{count, number}} séries seront mises en pause',
+      heldMessage:
+        'La version gratuite permet {{limit}} séries en cours : priorité à vos lectures récentes. Les autres gardent leur progression.',
+      offerPro: 'Tout lire avec Pro',
+      existingTitle_one: '{{count, number}} est déjà dans votre bibliothèque',
+      existingTitle_other: '{{count, number}} sont déjà dans votre bibliothèque',
+      existingUpdated_one:
+        '{{count, number}} sera mise à jour. Votre progression ne recule jamais.',
+      existingUpdated_other:
+        '{{count, number}} seront mises à jour. Votre progression ne recule jamais.',
+      existingUnchanged: 'Rien n’y change. Votre progression ne recule jamais.',
+      preferFile: 'Prendre le statut et la note du fichier',
+      conflicts_one: 'Ils diffèrent des vôtres pour {{count, number}} série.',
+      conflicts_other: 'Ils diffèrent des vôtres pour {{count, number}} séries.',
+      ignoredColumns: 'Colonnes ignorées : {{names}}',
+      knownColumns:
+        'Pour en importer une, nommez-la Chapitre, Statut, Note, Commentaire ou Dernière lecture.',
+    },
+    question: {
+      list: 'De quelle liste MangaUpdates s’agit-il ?',
+      status_one: 'Statut pour {{count, number}} série qui n’en a pas',
+      status_other: 'Statut pour {{count, number}} séries qui n’en ont pas',
+      automatic: 'Automatique',
+      automaticHint: 'En automatique : En cours s’il y a un chapitre, sinon À lire.',
+      ratingScale: 'Sur combien notez-vous ?',
+      outOf: 'Sur {{scale}}',
+      dateOrder: 'Qu’est-ce qui vient en premier dans {{example}} ?',
+      day_first: 'Le jour',
+      month_first: 'Le mois',
+    },
+    tab: {
+      review: {
+        label: 'À confirmer',
+        hint: 'Touchez la bonne couverture. Sans réponse, la série devient une série perso, à associer plus tard.',
+      },
+      matched: { label: 'Reconnues', hint: 'Trouvées dans le catalogue.' },
+      custom: {
+        label: 'Perso',
+        hint: 'Absentes du catalogue, comme la plupart des mangas japonais. Vous les suivez comme séries perso, en privé.',
+      },
+      merged: {
+        label: 'Doublons',
+        hint: 'Présentes plusieurs fois. Le chapitre le plus avancé est gardé.',
+      },
+      refused: {
+        label: 'Non importées',
+        hint: 'Corrigez ces lignes et réimportez : rien ne sera ajouté deux fois.',
+      },
+      warnings: {
+        label: 'À vérifier',
+        hint: 'Elles sont importées, mais un détail est à vérifier.',
+      },
+    },
+    row: {
+      line: 'Ligne {{line}}',
+      entry: 'Entrée {{line}}',
+      chapter: 'Ch. {{progress}}',
+      chapterCount: '{{total, number}} ch.',
+      rating_one: '{{count, number}} étoile',
+      rating_other: '{{count, number}} étoiles',
+      nameInFile: 'Dans votre liste : {{title}}',
+      unlink: 'Ce n’est pas {{title}} : garder en série perso',
+      search: 'Chercher {{title}} dans le catalogue',
+      searchTitle: 'Chercher dans le catalogue',
+      none: 'Aucune',
+      keepCustom: 'Série perso',
+    },
+    backup: {
+      date: 'Sauvegarde du {{date}}',
+      noteCount: 'Notes',
+      listCount: 'Listes',
+      eventCount: 'Entrées d’historique',
+      mergeTitle: 'Elle fusionne avec votre bibliothèque',
+      mergeMessage:
+        'En cas de différence, la modification la plus récente l’emporte, comme entre deux téléphones. Cette action est définitive.',
+      confirm: 'Restaurer cette sauvegarde',
+    },
+    result: {
+      imported_one: '{{count, number}} série importée',
+      imported_other: '{{count, number}} séries importées',
+      restored: 'Sauvegarde restaurée',
+      message: 'Reprenez là où vous en étiez.',
+      openLibrary: 'Ouvrir ma bibliothèque',
+      undo: 'Annuler l’import',
+      undone: 'Import annulé',
+    },
+    leave: {
+      title: 'Quitter sans importer ?',
+      message: 'Rien n’est encore enregistré, et votre saisie sera perdue.',
+      confirm: 'Quitter',
+      cancel: 'Rester',
+    },
+    held: {
+      title_one: '{{count, number}} série importée est en pause',
+      title_other: '{{count, number}} séries importées sont en pause',
+      message: {
+        free: 'La version gratuite permet {{limit}} séries en cours.',
+        pro: 'Avec Pro, il y a de la place pour toutes vos lectures.',
+      },
+      action: { free: 'Reprendre avec Pro', pro: 'Remettre en cours' },
+      resumed_one: '{{count, number}} série remise en cours',
+      resumed_other: '{{count, number}} séries remises en cours',
+    },
+  },
+});

@@ -1,9 +1,12 @@
+import type { LibraryState } from '../library/state.ts';
 import { READING_STATUSES, type ReadingStatus } from '../sync/values.ts';
-import { changesEntry, type ImportPlan } from './plan-import.ts';
+import type { AssignedRow } from './assign-rows.ts';
+import { changesEntry, planImport, type ImportRequest } from './plan-import.ts';
 
-/** Counts of library entries, not of rows. */
-export interface ImportSummary {
-  seriesCount: number;
+/** The counts are of library entries; several rows can belong to one. */
+export interface ImportPreview {
+  rows: AssignedRow[];
+  seriesIds: string[];
   addedCount: number;
   updatedCount: number;
   heldCount: number;
@@ -13,10 +16,14 @@ export interface ImportSummary {
   statusCounts: { status: ReadingStatus; count: number }[];
 }
 
-export function summarizePlan({ entries }: ImportPlan): ImportSummary {
+/** What `importRows` would do. New custom series have provisional ids. */
+export function previewImport(state: LibraryState, request: ImportRequest): ImportPreview {
+  let idCount = 0;
+  const { rows, entries } = planImport(state, request, () => `preview-${++idCount}`);
   const statuses = entries.map(({ fields, existing }) => fields.status ?? existing?.status);
   return {
-    seriesCount: entries.length,
+    rows,
+    seriesIds: entries.map((entry) => entry.seriesId),
     addedCount: entries.filter((entry) => !entry.existing).length,
     updatedCount: entries.filter((entry) => entry.existing && changesEntry(entry)).length,
     heldCount: entries.filter((entry) => entry.fields.heldByLimit).length,
