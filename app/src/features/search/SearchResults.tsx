@@ -5,13 +5,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Notice } from '../../ui/Notice.tsx';
+import { ScrollingEmptyState } from '../../ui/ScrollingEmptyState.tsx';
 import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { useCatalogueSearch } from './use-catalogue-search.ts';
@@ -22,15 +22,6 @@ interface SearchResultsProps {
   columnCount?: number;
   /** Shown under "No series found". */
   emptyAction?: ReactNode;
-}
-
-/** The keyboard leaves little height on a small phone. */
-function ScrollingEmptyState(props: ComponentProps<typeof EmptyState>) {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>
-      <EmptyState {...props} />
-    </ScrollView>
-  );
 }
 
 function ResultList({ queryText, renderResult, columnCount, emptyAction }: SearchResultsProps) {
@@ -96,6 +87,5 @@ export function SearchResults(props: SearchResultsProps) {
 }
 
 const styles = StyleSheet.create({
-  emptyState: { flexGrow: 1 },
   notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

@@ -19,8 +19,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create index series_by_followers on series (followers, coalesce(avg_rating, 0), id)
       where not hidden;
-    create index series_by_rating on series (avg_rating, followers, id)
-      where not hidden and avg_rating is not null;
+    create index series_by_rating on series (coalesce(avg_rating, 0), followers, id)
+      where not hidden;
+    create index series_by_genre on series using gin (genres);
 
     create table series_names (
       series_id bigint not null references series on delete cascade,
