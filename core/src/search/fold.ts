@@ -45,11 +45,6 @@ export function createNameKey(name: string): string {
   return foldName(name).replaceAll(' ', '');
 }
 
-export function splitFoldedWords(name: string): string[] {
-  const foldedName = foldName(name);
-  return foldedName === '' ? [] : foldedName.split(' ');
-}
-
 /** Whether `text` has a Korean, Chinese or Japanese character, which can be a word by itself. */
 export function hasCjkCharacter(text: string): boolean {
   return CJK_CHARACTER.test(text);

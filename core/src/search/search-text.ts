@@ -1,7 +1,9 @@
-import { countCharacters } from '../text.ts';
-import { hasCjkCharacter, splitFoldedWords } from './fold.ts';
+import { countCharacters, sanitizeText } from '../text.ts';
+import { foldName, hasCjkCharacter } from './fold.ts';
 
 const MIN_QUERY_LENGTH = 2;
+/** In UTF-16 code units. Folding can turn one character into 18, so the input's cap is no bound. */
+const MAX_FOLDED_LENGTH = 300;
 const MIN_INITIAL_COUNT = 2;
 const LEADING_ARTICLES = new Set(['the', 'a', 'an', 'le', 'la', 'les']);
 
@@ -14,6 +16,11 @@ export interface SearchText {
   key: string;
   /** The offset in `key` of each word. */
   wordOffsets: number[];
+}
+
+function splitFoldedWords(text: string): string[] {
+  const foldedText = sanitizeText(foldName(text).slice(0, MAX_FOLDED_LENGTH));
+  return foldedText === '' ? [] : foldedText.split(' ');
 }
 
 function listWordOffsets(words: readonly string[]): number[] {

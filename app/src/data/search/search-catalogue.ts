@@ -6,7 +6,7 @@ import {
 import type { Runtime } from '../runtime.ts';
 import { searchDevice } from './search-device.ts';
 
-export const SERVER_TIMEOUT_MS = 3_000;
+const SERVER_TIMEOUT_MS = 3_000;
 
 interface SearchOutcome {
   results: SearchResult[];
