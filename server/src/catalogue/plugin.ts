@@ -13,11 +13,13 @@ import type { RateLimit } from '../http/rate-limits.ts';
 import { readFeedPage } from './feed.ts';
 import { serializeSeries } from './serialize-series.ts';
 import { enqueueOpenedSeries } from './sync/detail-queue.ts';
+import { registerCatalogueSync } from './sync/register-sync.ts';
 
 const PAGE_RATE_LIMIT: RateLimit = { per: 'user', maxRequests: 1_500, windowSeconds: 3_600 };
 
 export const cataloguePlugin: FeaturePlugin = async (app, { context }) => {
   const { db, config } = context;
+  if (config.CATALOGUE_SYNC) await registerCatalogueSync(app, context);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
   app.get(
