@@ -14,6 +14,10 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
+function getRowLabel({ title, description }: RowContentProps): string {
+  return description ? `${title}, ${description}` : title;
+}
+
 function RowContent({ title, description, icon, isDestructive }: RowContentProps) {
   return (
     <>
@@ -51,8 +55,7 @@ export function ListRow({ onPress, disabled, accessory, ...content }: ListRowPro
   }
   return (
     <Touchable
-      label={content.title}
-      accessibilityHint={content.description}
+      label={getRowLabel(content)}
       onPress={() => onPress()}
       disabled={disabled}
       style={styles.row}
@@ -77,8 +80,7 @@ export function OptionRow({ isSelected, onPress, role = 'radio', ...content }: O
   return (
     <Touchable
       role={role}
-      label={content.title}
-      accessibilityHint={content.description}
+      label={getRowLabel(content)}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={styles.row}

@@ -12,7 +12,11 @@ function exceedsReadingLimit(before: LibraryState, after: LibraryState): boolean
 }
 
 /** On the free plan only the oldest lists are editable. */
-export function isListReadOnly(state: LibraryState, listId: string, plan: Plan): boolean {
+export function isListReadOnly(
+  state: Pick<LibraryState, 'lists'>,
+  listId: string,
+  plan: Plan,
+): boolean {
   if (plan === 'pro') return false;
   return listActiveLists(state).findIndex(({ id }) => id === listId) >= FREE_PLAN_LIMITS.lists;
 }

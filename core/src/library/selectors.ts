@@ -18,7 +18,10 @@ export function resolveSeriesId(state: Pick<LibraryState, 'customSeries'>, id: s
 }
 
 /** `seriesId` and the ids of the custom series that redirect to it. */
-export function listLinkedSeriesIds(state: LibraryState, seriesId: string): string[] {
+export function listLinkedSeriesIds(
+  state: Pick<LibraryState, 'redirectSources'>,
+  seriesId: string,
+): string[] {
   return [seriesId, ...(state.redirectSources.get(seriesId) ?? [])];
 }
 
