@@ -10,18 +10,20 @@ import {
 } from '../../dev/stack/postgres.ts';
 import { startStack, type StackOptions } from '../../dev/stack/start-stack.ts';
 
-export async function createTestDatabase(): Promise<string> {
+export async function createTestDatabase(postgresUrl?: string): Promise<string> {
   const name = `tracker_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(await findPostgres(), name);
+  const databaseUrl = replaceDatabaseName(postgresUrl ?? (await findPostgres()), name);
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
 }
 
+type TestStackOptions = Partial<Omit<StackOptions, 'databaseUrl'>> & { postgresUrl?: string };
+
 export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
 
 /** The real server and the stand-ins on a new database, which `close` drops. */
-export async function startTestStack(options: Partial<Omit<StackOptions, 'databaseUrl'>> = {}) {
-  const databaseUrl = await createTestDatabase();
+export async function startTestStack({ postgresUrl, ...options }: TestStackOptions = {}) {
+  const databaseUrl = await createTestDatabase(postgresUrl);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tracker-test-'));
   /** Change `offsetMs` to move the clock of the server and the stand-ins. */
   const clock = { offsetMs: 0 };

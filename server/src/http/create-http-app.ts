@@ -1,11 +1,11 @@
 import cors from '@fastify/cors';
 import formBody from '@fastify/formbody';
-import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from '../config.ts';
 import { HttpError, sendJsonError } from './errors.ts';
 import { createLoggerOptions, logResponse } from './logging.ts';
+import { registerOpenApi } from './openapi.ts';
 import { setSecurityHeaders } from './security-headers.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
@@ -36,16 +36,6 @@ export async function createHttpApp(config: Config) {
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
   await app.register(formBody);
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Webtoon Reading Tracker API', version: '1' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
-  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
-    app.swagger(),
-  );
+  await registerOpenApi(app);
   return app;
 }

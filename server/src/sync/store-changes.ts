@@ -2,6 +2,7 @@ import { ACCOUNT_ROW_LIMITS } from '@tracker/core/limits';
 import { ROW_KINDS, type ChangeSet } from '@tracker/core/sync/change-set';
 import { mergeChanges, type MergeResult } from '@tracker/core/sync/merge-changes';
 import type { Database } from '../database/connection.ts';
+import { lockUser } from '../database/lock-user.ts';
 import { createUnauthorizedError } from '../http/access.ts';
 import { readStoredRows, type SyncAccount } from './read-stored-rows.ts';
 import { createTransactionRunner, type StatementRunner } from './statement.ts';
@@ -48,7 +49,7 @@ export async function storeChanges(
   incoming: ChangeSet,
 ): Promise<StoreResult> {
   const { userId } = writer;
-  await transaction.selectFrom('users').where('id', '=', userId).forNoKeyUpdate().execute();
+  await lockUser(transaction, userId);
   const result = await tryStoreChanges(createTransactionRunner(transaction), writer, incoming);
   if (!result) throw new Error(`sync_version of user ${userId} changed under a row lock`);
   return result;
