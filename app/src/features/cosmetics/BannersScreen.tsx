@@ -1,6 +1,91 @@
-import { Screen } from '../../ui/Screen.tsx';
+import { ANIMATION_IDS, BANNER_IDS, FRAME_IDS } from '@tracker/core/cosmetics/appearance';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useProfile } from '../../data/hooks/use-library.ts';
+import { Chip } from '../../ui/Chip.tsx';
+import { Screen, ScreenScroll } from '../../ui/Screen.tsx';
+import { SPACING, useIsWideLayout } from '../../ui/theme.ts';
+import { ProfileCard } from '../profile/ProfileCard.tsx';
+import { Avatar } from './Avatar.tsx';
+import { Banner, getBannerPalette } from './Banner.tsx';
+import { BannerAnimation } from './BannerAnimation.tsx';
+import { CosmeticOption } from './CosmeticOption.tsx';
+import { Grid } from './Grid.tsx';
+import { useAppearance } from './use-appearance.ts';
 
-// SCAFFOLD
-export function BannersScreen() {
-  return <Screen title="Banners">{null}</Screen>;
+const CATEGORIES = ['banners', 'frames', 'animations'] as const;
+type Category = (typeof CATEGORIES)[number];
+
+const BANNER_ASPECT_RATIO = 1.7;
+const FRAME_ASPECT_RATIO = 1.1;
+const FRAME_SIZE = 116;
+
+function CosmeticOptions({ category, columnCount }: { category: Category; columnCount: number }) {
+  const { displayName } = useProfile();
+  const { bannerId } = useAppearance();
+  const backgroundColor = getBannerPalette(bannerId).dark;
+  const optionsByCategory = {
+    banners: BANNER_IDS.map((id) => (
+      <CosmeticOption key={id} field="bannerId" id={id} aspectRatio={BANNER_ASPECT_RATIO}>
+        <Banner id={id} />
+      </CosmeticOption>
+    )),
+    frames: [...FRAME_IDS, null].map((id) => (
+      <CosmeticOption key={id ?? 'none'} field="frameId" id={id} aspectRatio={FRAME_ASPECT_RATIO}>
+        <Avatar size={FRAME_SIZE} bannerId={bannerId} frameId={id} displayName={displayName} />
+      </CosmeticOption>
+    )),
+    animations: [...ANIMATION_IDS, null].map((id) => (
+      <CosmeticOption
+        key={id ?? 'none'}
+        field="animationId"
+        id={id}
+        aspectRatio={BANNER_ASPECT_RATIO}
+      >
+        <View style={[StyleSheet.absoluteFill, { backgroundColor }]} />
+        {id && <BannerAnimation id={id} />}
+      </CosmeticOption>
+    )),
+  };
+  return <Grid columnCount={columnCount}>{optionsByCategory[category]}</Grid>;
 }
+
+export function BannersScreen() {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const [selectedCategory, setSelectedCategory] = useState<Category>('banners');
+  return (
+    <Screen title={t('cosmetics.banners')}>
+      <ScreenScroll contentContainerStyle={isWide && styles.columns}>
+        <View style={isWide && styles.previewColumn}>
+          <ProfileCard />
+        </View>
+        <View style={[styles.options, isWide && styles.optionsColumn]}>
+          <View role="tablist" aria-label={t('cosmetics.categories')} style={styles.tabs}>
+            {CATEGORIES.map((category) => (
+              <Chip
+                key={category}
+                role="tab"
+                label={t(`cosmetics.${category}`)}
+                isSelected={category === selectedCategory}
+                onPress={() => setSelectedCategory(category)}
+              />
+            ))}
+          </View>
+          <View role="radiogroup" aria-label={t(`cosmetics.${selectedCategory}`)}>
+            <CosmeticOptions category={selectedCategory} columnCount={isWide ? 3 : 2} />
+          </View>
+        </View>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  previewColumn: { flex: 2 },
+  optionsColumn: { flex: 3 },
+  options: { gap: SPACING.md },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});
