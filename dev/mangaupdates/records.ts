@@ -16,7 +16,7 @@ const FIRST_SEASON_LENGTH = 80;
 const CHAPTERS_PER_VOLUME = 15;
 const FOLLOWERS_PER_VOTE = 12;
 
-function encodeEntities(text: string): string {
+export function encodeEntities(text: string): string {
   return text
     .replaceAll('&', '&amp;')
     .replace(/['"<>]/g, (character) => `&#${character.charCodeAt(0)};`);

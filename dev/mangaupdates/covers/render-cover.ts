@@ -1,9 +1,42 @@
-import { getPlaceholderStyle } from '@tracker/core/catalogue/placeholder';
+import { truncateText } from '@tracker/core/text';
 import sharp from 'sharp';
+import { createRandom } from '../random.ts';
+import { COVER_STYLES } from './styles.ts';
+import { defineGradients, fillPath, HEIGHT, traceRectangle, WIDTH } from './svg.ts';
+import { drawCredit, drawTitle } from './typography.ts';
 
-export function renderCover({ title }: { title: string }): Promise<Buffer> {
-  const background = getPlaceholderStyle(title).color;
-  return sharp({ create: { width: 600, height: 900, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
+/** Gives the sample's most popular series distinct scenes and palettes. */
+const SEED = 16_461;
+const MAX_TITLE_LENGTH = 130;
+const SCRIM_TOP = 580;
+const DISAMBIGUATION_SUFFIX = /(?<=\S) \([^()]*\)$/;
+
+interface CoverSubject {
+  title: string;
+  genres?: string[];
+  authors?: string[];
+}
+
+/** Renders a JPEG. The genres select the style, and the title seeds every other choice. */
+export async function renderCover({ title, genres = [], authors = [] }: CoverSubject) {
+  const random = createRandom(`${SEED} ${title}`);
+  const genreList = genres.toSorted().join();
+  const style =
+    COVER_STYLES.find(({ genrePattern }) => genrePattern.test(genreList)) ??
+    random.pickItem(COVER_STYLES);
+  const palette = random.pickItem(style.palettes);
+  const typeface = random.pickItem(style.typefaces);
+  const drawScene = random.pickItem(style.scenes);
+  const sceneTransform = random.getBoolean() ? `matrix(-1 0 0 1 ${WIDTH} 0)` : 'scale(1)';
+  const printedTitle = truncateText(title.replace(DISAMBIGUATION_SUFFIX, ''), MAX_TITLE_LENGTH);
+
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
+    <defs>${defineGradients(palette)}</defs>
+    ${fillPath(traceRectangle(0, 0, WIDTH, HEIGHT), 'url(#sky)')}
+    <g transform="${sceneTransform}">${drawScene({ random, palette }).join('')}</g>
+    ${fillPath(traceRectangle(0, SCRIM_TOP, WIDTH, HEIGHT - SCRIM_TOP), 'url(#scrim)')}
+    ${printedTitle.trim() ? await drawTitle(printedTitle, typeface) : ''}
+    ${authors.length > 0 ? await drawCredit(authors) : ''}
+  </svg>`;
+  return sharp(Buffer.from(svg)).jpeg({ quality: 92, chromaSubsampling: '4:4:4' }).toBuffer();
 }

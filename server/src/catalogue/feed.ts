@@ -3,6 +3,7 @@ import { CATALOGUE_PAGE_SIZE, type FeedPage, type FeedQuery } from '@tracker/cor
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import { serializeSeries } from './serialize-series.ts';
+import { isCatalogueFilling } from './sync/status.ts';
 
 function readFeedState(db: Database) {
   return db
@@ -11,9 +12,6 @@ function readFeedState(db: Database) {
       'epoch',
       sql<number>`(select last_value from series_feed_version)`.as('lastVersion'),
       sql<boolean>`exists (select from series_feed where version is null)`.as('hasUnversionedRows'),
-      sql<boolean>`exists (
-        select from catalogue_syncs where kind = 'fill' and finished_at is null
-      )`.as('isFilling'),
     ])
     .executeTakeFirstOrThrow();
 }
@@ -45,7 +43,9 @@ export async function readFeedPage(
   publicUrl: string,
   query: FeedQuery,
 ): Promise<FeedPage> {
-  const { epoch, lastVersion, hasUnversionedRows, isFilling } = await readFeedState(db);
+  // Read first: if the fill has finished, all its rows are visible to the statements below.
+  const isFilling = await isCatalogueFilling(db);
+  const { epoch, lastVersion, hasUnversionedRows } = await readFeedState(db);
   if (hasUnversionedRows) await assignVersions(db);
 
   // Every coverUrl holds publicUrl, so a new address also invalidates the devices' copies.

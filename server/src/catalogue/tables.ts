@@ -43,7 +43,7 @@ export type SeriesRow = Selectable<SeriesTable>;
 
 interface CatalogueSyncTable {
   id: Generated<number>;
-  /** A `fill` is a sync of a catalogue that has never been synced to the end. */
+  /** A `fill` is a sync that started on an empty catalogue. */
   kind: 'fill' | 'nightly';
   startedAt: Date;
   finishedAt: Date | null;

@@ -1,80 +1,85 @@
 import { hash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import type { CoverSize } from '@tracker/core/catalogue/cover-sizes';
 import type { FastifyBaseLogger } from 'fastify';
 import PQueue from 'p-queue';
 import { downloadImage, type DownloadOptions } from './download-image.ts';
-import { resizeCover, type CoverImages } from './resize-cover.ts';
+import { resizeCover } from './resize-cover.ts';
 
 const DOWNLOAD_CONCURRENCY = 4;
-const MAX_QUEUED_DOWNLOADS = 500;
+const MAX_QUEUED_COVERS = 500;
 const FAILURE_CACHE_MS = 60_000;
 
-interface CoverSource {
-  seriesId: number;
-  url: string;
+/** The rename is atomic, so no process reads a partial file. */
+async function writeFileAtomically(filePath: string, content: Buffer): Promise<void> {
+  const temporaryPath = `${filePath}.${randomUUID()}`;
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(temporaryPath, content);
+  await rename(temporaryPath, filePath);
 }
 
 export type CoverCache = ReturnType<typeof createCoverCache>;
 
 export function createCoverCache(options: DownloadOptions & { directory: string }) {
-  const downloadQueue = new PQueue({ concurrency: DOWNLOAD_CONCURRENCY });
+  const coverQueue = new PQueue({ concurrency: DOWNLOAD_CONCURRENCY });
   // One decoded image at a time bounds the memory of the process.
   const resizeQueue = new PQueue({ concurrency: 1 });
-  /** Downloads in flight and recent failures, by URL. */
-  const downloads = new Map<string, Promise<CoverImages | null>>();
+  /** Creations in flight and recent failures, by file path. */
+  const creations = new Map<string, Promise<Buffer>>();
 
-  function getSeriesDirectory({ seriesId }: CoverSource): string {
-    return path.join(options.directory, String(seriesId));
-  }
-
-  function getFilePath(source: CoverSource, size: string): string {
-    return path.join(getSeriesDirectory(source), `${hash('sha1', source.url)}-${size}.webp`);
-  }
-
-  async function replaceFiles(source: CoverSource, images: CoverImages): Promise<void> {
-    const seriesDirectory = getSeriesDirectory(source);
-    await rm(seriesDirectory, { recursive: true, force: true });
-    await mkdir(seriesDirectory, { recursive: true });
-    for (const [size, image] of Object.entries(images)) {
-      // The rename is atomic, so no process reads a partial file.
-      const temporaryPath = path.join(seriesDirectory, randomUUID());
-      await writeFile(temporaryPath, image);
-      await rename(temporaryPath, getFilePath(source, size));
-    }
-  }
-
-  async function downloadCover(source: CoverSource, log: FastifyBaseLogger) {
-    const { seriesId, url } = source;
+  async function createFile(
+    filePath: string,
+    createContent: () => Promise<Buffer>,
+    log: FastifyBaseLogger,
+  ): Promise<Buffer> {
     try {
-      const images = await downloadQueue.add(async () => {
-        const original = await downloadImage(url, options);
-        return resizeQueue.add(() => resizeCover(original));
+      const content = await createContent();
+      await writeFileAtomically(filePath, content).catch((err: unknown) => {
+        log.warn({ err }, 'Cover could not be written to COVER_DIRECTORY');
       });
-      await replaceFiles(source, images).catch((err: unknown) => {
-        log.warn({ err, seriesId }, 'Cover could not be written to COVER_DIRECTORY');
-      });
-      downloads.delete(url);
-      return images;
-    } catch (err) {
-      log.info({ err, seriesId }, 'Cover download failed');
-      void setTimeout(FAILURE_CACHE_MS, null, { ref: false }).then(() => downloads.delete(url));
-      return null;
+      creations.delete(filePath);
+      return content;
+    } catch (error) {
+      void setTimeout(FAILURE_CACHE_MS, null, { ref: false }).then(() =>
+        creations.delete(filePath),
+      );
+      throw error;
     }
+  }
+
+  async function readOrCreateFile(
+    filePath: string,
+    createContent: () => Promise<Buffer>,
+    log: FastifyBaseLogger,
+  ): Promise<Buffer> {
+    const cachedContent = await readFile(filePath).catch(() => null);
+    if (cachedContent?.length) return cachedContent;
+    if (coverQueue.size > MAX_QUEUED_COVERS) throw new Error('The cover queue is full');
+    const creation = creations.get(filePath) ?? createFile(filePath, createContent, log);
+    creations.set(filePath, creation);
+    return creation;
   }
 
   return {
-    /** Reads the image from disk, or downloads it. Resolves to null if neither is possible. */
-    async readImage(source: CoverSource, size: CoverSize, log: FastifyBaseLogger) {
-      const cachedImage = await readFile(getFilePath(source, size)).catch(() => null);
-      if (cachedImage?.length) return cachedImage;
-
-      if (!downloads.has(source.url) && downloadQueue.size < MAX_QUEUED_DOWNLOADS) {
-        downloads.set(source.url, downloadCover(source, log));
-      }
-      return (await downloads.get(source.url))?.[size] ?? null;
+    /** Downloads `url` once, and derives each size on its first use. Rejects if either fails. */
+    readImage(url: string, size: CoverSize, log: FastifyBaseLogger): Promise<Buffer> {
+      const urlHash = hash('sha1', url);
+      const originalPath = path.join(options.directory, urlHash.slice(0, 2), urlHash);
+      const createImage = async () => {
+        const original = await readOrCreateFile(
+          originalPath,
+          () => downloadImage(url, options),
+          log,
+        );
+        return resizeQueue.add(() => resizeCover(original, size));
+      };
+      return readOrCreateFile(
+        `${originalPath}-${size}.webp`,
+        () => coverQueue.add(createImage),
+        log,
+      );
     },
   };
 }

@@ -13,5 +13,8 @@ export async function readCover(
     .where('id', '=', seriesId)
     .executeTakeFirst();
   if (!series?.sourceCoverUrl) return null;
-  return services.coverCache.readImage({ seriesId, url: series.sourceCoverUrl }, size, log);
+  return services.coverCache.readImage(series.sourceCoverUrl, size, log).catch((err: unknown) => {
+    log.info({ err, seriesId }, 'Cover unavailable');
+    return null;
+  });
 }

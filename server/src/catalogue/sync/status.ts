@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connection.ts';
 import type { CatalogueSyncRow } from '../tables.ts';
+import { findUnfinishedSync } from './sync-records.ts';
 
 export interface CatalogueSyncStatus extends Omit<CatalogueSyncRow, 'id' | 'pendingSearches'> {
   /** `retrying`: interrupted by `lastError`, and resumed automatically. */
@@ -31,4 +32,8 @@ export async function readLastCatalogueSync(db: Database): Promise<CatalogueSync
     .select(({ fn }) => fn.countAll<number>().as('queuedCount'))
     .executeTakeFirstOrThrow();
   return { ...sync, state: getSyncState(sync), queuedCount };
+}
+
+export async function isCatalogueFilling(db: Database): Promise<boolean> {
+  return (await findUnfinishedSync(db))?.kind === 'fill';
 }
