@@ -1,22 +1,21 @@
 import { z } from 'zod';
 
-/** The texts of a reader that a public list page shows. */
-export const PUBLISHED_FIELDS = ['name', 'description', 'displayName', 'customSeries'] as const;
-export type PublishedField = (typeof PUBLISHED_FIELDS)[number];
+/** Why a list cannot be public; also the error codes of a 403 response to a share request. */
+export const shareRefusalSchema = z.enum([
+  'name_refused',
+  'description_refused',
+  'display_name_refused',
+  'custom_series_refused',
+  'sharing_banned',
+  'list_taken_down',
+  'list_limit',
+]);
+export type ShareRefusal = z.infer<typeof shareRefusalSchema>;
 
-const listShareSchema = z.object({
-  listId: z.string(),
-  url: z.string(),
-  refusedField: z
-    .enum(PUBLISHED_FIELDS)
-    .nullable()
-    .describe('A text that fails the filter; the page is unavailable until it is edited.'),
+export const listSharingSchema = z.object({
+  url: z.string().nullable().describe('Null unless the list is shared.'),
+  refusal: shareRefusalSchema.nullable().describe('While it is set, the page is unavailable.'),
 });
-export type ListShare = z.infer<typeof listShareSchema>;
+export type ListSharing = z.infer<typeof listSharingSchema>;
 
-export const sharingStatusSchema = z.object({
-  shares: z.array(listShareSchema),
-  takenDownListIds: z.array(z.string()),
-  isBanned: z.boolean(),
-});
-export type SharingStatus = z.infer<typeof sharingStatusSchema>;
+export const sharedListIdsSchema = z.object({ listIds: z.array(z.string()) });

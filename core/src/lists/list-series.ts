@@ -4,19 +4,36 @@ import type { LibraryState } from '../library/state.ts';
 import { mergeRecords } from '../sync/merge.ts';
 import type { List, ListItem } from '../sync/records.ts';
 
-export type ListMembership = Pick<LibraryState, 'listItems' | 'customSeries'>;
+export type ListMembership = Pick<LibraryState, 'listItems' | 'customSeries' | 'redirectSources'>;
 
-/** The item of a redirected custom series merges into its target's, so the later edit stands. */
-function indexItemsBySeries(membership: ListMembership, listId: string): Map<string, ListItem> {
+/** The items of redirected custom series merge into their target's, so the latest edit stands. */
+function findActiveItem(
+  membership: ListMembership,
+  listId: string,
+  seriesId: string,
+): ListItem | null {
+  const linkedItems = [seriesId, ...(membership.redirectSources.get(seriesId) ?? [])].flatMap(
+    (linkedId) => membership.listItems.get(createListItemId(listId, linkedId)) ?? [],
+  );
+  if (linkedItems.length === 0) return null;
+  const item = linkedItems.reduce(mergeRecords);
+  return item.removed ? null : item;
+}
+
+export function isSeriesInList(membership: ListMembership, listId: string, seriesId: string) {
+  return findActiveItem(membership, listId, seriesId) !== null;
+}
+
+function indexAdditionTimes(membership: ListMembership, listId: string): Map<string, number> {
   const idPrefix = createListItemId(listId, '');
-  const itemsBySeriesId = new Map<string, ListItem>();
-  for (const item of membership.listItems.values()) {
-    if (!item.id.startsWith(idPrefix)) continue;
-    const seriesId = resolveSeriesId(membership, parseListItemId(item.id).seriesId);
-    const linkedItem = itemsBySeriesId.get(seriesId);
-    itemsBySeriesId.set(seriesId, linkedItem ? mergeRecords(linkedItem, item) : item);
+  const addedAtBySeriesId = new Map<string, number>();
+  for (const itemId of membership.listItems.keys()) {
+    if (!itemId.startsWith(idPrefix)) continue;
+    const seriesId = resolveSeriesId(membership, parseListItemId(itemId).seriesId);
+    const item = findActiveItem(membership, listId, seriesId);
+    if (item) addedAtBySeriesId.set(seriesId, item.addedAt);
   }
-  return itemsBySeriesId;
+  return addedAtBySeriesId;
 }
 
 /**
@@ -27,17 +44,15 @@ export function resolveListSeriesIds(
   membership: ListMembership,
   list: Pick<List, 'id' | 'seriesOrder'>,
 ): string[] {
-  const memberIds = new Set(
-    [...indexItemsBySeries(membership, list.id)]
-      .filter(([, item]) => !item.removed)
-      .sort(
-        ([firstId, first], [secondId, second]) =>
-          first.addedAt - second.addedAt || (firstId < secondId ? -1 : 1),
-      )
-      .map(([seriesId]) => seriesId),
-  );
+  const addedAtBySeriesId = indexAdditionTimes(membership, list.id);
   const orderedIds = list.seriesOrder
     .map((seriesId) => resolveSeriesId(membership, seriesId))
-    .filter((seriesId) => memberIds.has(seriesId));
-  return [...new Set([...orderedIds, ...memberIds])];
+    .filter((seriesId) => addedAtBySeriesId.has(seriesId));
+  const idsByAddition = [...addedAtBySeriesId]
+    .sort(
+      ([firstId, firstTime], [secondId, secondTime]) =>
+        firstTime - secondTime || (firstId < secondId ? -1 : 1),
+    )
+    .map(([seriesId]) => seriesId);
+  return [...new Set([...orderedIds, ...idsByAddition])];
 }

@@ -1,4 +1,5 @@
 import { createListItemId, parseListItemId } from '@tracker/core/library/list-item-id';
+import { EMPTY_LIBRARY, replaceRows } from '@tracker/core/library/state';
 import { MAX_SERIES_PER_LIST, TEXT_LIMITS } from '@tracker/core/limits';
 import { resolveListSeriesIds, type ListMembership } from '@tracker/core/lists/list-series';
 import { isCustomSeriesId } from '@tracker/core/sync/values';
@@ -36,10 +37,7 @@ async function readMembership(db: Database, { userId, listId }: ListKey): Promis
     .where('userId', '=', userId)
     .where((eb) => eb('id', '=', eb.fn.any(eb.val(customIds))))
     .execute();
-  return {
-    listItems: new Map(items.map((item) => [item.id, item])),
-    customSeries: new Map(customSeries.map((series) => [series.id, series])),
-  };
+  return replaceRows(EMPTY_LIBRARY, { listItems: items, customSeries }, []);
 }
 
 /** Omits the catalogue series that are hidden or unknown. */

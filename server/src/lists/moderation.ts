@@ -1,9 +1,10 @@
 import type { Database } from '../database/connection.ts';
+import { lockUser } from '../database/lock-user.ts';
 import type { Journal } from '../journal/journal.ts';
 import { readListContent, type ListContent } from './list-content.ts';
 import type { ListReport } from './reports.ts';
 import { applySharingBan, applyTakedown, deleteReports } from './sanctions.ts';
-import { findSharedListKey, lockListOwner } from './shares.ts';
+import { findSharedListKey } from './shares.ts';
 
 export interface ReportedList extends ListContent {
   slug: string;
@@ -52,7 +53,7 @@ export async function listReportedLists(db: Database, limit: number): Promise<Re
 
 async function lockSharedList(transaction: Database, slug: string) {
   const key = await findSharedListKey(transaction, slug);
-  if (key) await lockListOwner(transaction, key.userId);
+  if (key) await lockUser(transaction, key.userId);
   // The share may have been revoked while this transaction waited for the lock.
   return findSharedListKey(transaction, slug);
 }

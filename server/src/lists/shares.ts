@@ -1,11 +1,6 @@
 import type { Database } from '../database/connection.ts';
 import type { ListKey } from './tables.ts';
 
-/** Serializes sharing with moderation, and with a sync that removes a list. */
-export async function lockListOwner(transaction: Database, userId: string): Promise<void> {
-  await transaction.selectFrom('users').where('id', '=', userId).forNoKeyUpdate().execute();
-}
-
 export function findSharedListKey(db: Database, slug: string): Promise<ListKey | undefined> {
   return db
     .selectFrom('listShares')
