@@ -1,5 +1,6 @@
 import type { Subscription } from '@tracker/core/api/subscriptions';
 import type { Database } from '../database/connection.ts';
+import { lockUser } from '../database/lock-user.ts';
 
 /** Of the user's subscriptions, the one that grants Pro the longest. It may have expired. */
 export async function readSubscription(db: Database, userId: string): Promise<Subscription | null> {
@@ -32,7 +33,7 @@ export async function readSubscription(db: Database, userId: string): Promise<Su
 /** Derives `users.pro_expires_at` from the stored transactions. */
 export async function refreshProExpiry(transaction: Database, userId: string): Promise<void> {
   // The lock comes first, so that the read sees a concurrent change to another subscription.
-  await transaction.selectFrom('users').where('id', '=', userId).forNoKeyUpdate().execute();
+  await lockUser(transaction, userId);
   const subscription = await readSubscription(transaction, userId);
   await transaction
     .updateTable('users')
