@@ -1,3 +1,4 @@
+import { wrapBlob } from '@tracker/core/import/read-file';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from './picked-file.ts';
 
@@ -7,9 +8,8 @@ export async function pickFile(): Promise<PickedFile | null> {
   const { file, uri = '' } = assets?.[0] ?? {};
   if (!file) return null;
   return {
+    ...wrapBlob(file),
     name: file.name,
-    size: file.size,
-    readBytes: async (byteCount) => new Uint8Array(await file.slice(0, byteCount).arrayBuffer()),
     releaseFile: () => URL.revokeObjectURL(uri),
   };
 }

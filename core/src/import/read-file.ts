@@ -33,6 +33,13 @@ const JSON_START = /^\s*(\{\s*["'}/]|\{\s*\w+\s*:|\[\s*[{["]|\[\]\s*$)/;
 /** The tag, the length and the first inner tag of a Mihon backup's first entry. */
 const PROTOBUF_HEADER_BYTES = 6;
 
+export function wrapBlob(blob: Blob): ImportFile {
+  return {
+    size: blob.size,
+    readBytes: async (byteCount) => new Uint8Array(await blob.slice(0, byteCount).arrayBuffer()),
+  };
+}
+
 export function isBackup(file: ParsedFile): file is Backup {
   return file.format === BACKUP_FORMAT;
 }

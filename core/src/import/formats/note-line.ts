@@ -41,6 +41,8 @@ const TRAILING_STATUS =
 /** A number after one of these words belongs to the title: `Kaiju No. 8`, `Lessa Part 2`. */
 const NUMBERED_TITLE =
   /\b(no\.?|n°|number|part|partie|season|saison|level|lv\.?|class|vol\.?|volume|tome) \d+$/i;
+/** A remark after an unlabelled chapter: `Solo Leveling 120 (great art)`. */
+const REMARK_AFTER_NUMBER = /(?<= \d{1,4}(?:[.,]\d)?)(?: \(| [-–—] |, )/;
 const YEAR = /^(19|20)\d\d$/;
 
 type NoteFields = Omit<RawRow, 'line' | 'alternative'>;
@@ -68,7 +70,8 @@ function findDetailsOffset(text: string): number {
     const isYear = separator === '(' && YEAR.test(segment);
     return index > 0 && isDetail(segment, !chapterMatch && !isYear);
   });
-  const offsets = [chapterMatch, RATING.exec(text), detailSeparator].map(
+  const remarkMatch = chapterMatch || detailSeparator ? null : REMARK_AFTER_NUMBER.exec(text);
+  const offsets = [chapterMatch, RATING.exec(text), detailSeparator, remarkMatch].map(
     (match) => match?.index || text.length,
   );
   return Math.min(...offsets);
@@ -145,7 +148,11 @@ export function parseNoteLine(lineText: string): ParsedNoteLine {
     ...parseDetails(text.slice(detailsOffset)),
   };
   const splitFields = splitTitleSuffixes(fields);
-  if (splitFields.title !== fields.title) return { ...splitFields, alternative: fields };
-  const isUnambiguous = detailsOffset === text.length || LABELLED_CHAPTER.test(text);
-  return isUnambiguous ? fields : { ...fields, alternative: { title: text } };
+  const hasDetails = Boolean(fields.chapter ?? fields.status ?? fields.rating);
+  const wholeLine = { title: text };
+  if (splitFields.title !== fields.title) {
+    return { ...splitFields, alternative: hasDetails ? fields : wholeLine };
+  }
+  if (!hasDetails) return wholeLine;
+  return LABELLED_CHAPTER.test(text) ? fields : { ...fields, alternative: wholeLine };
 }

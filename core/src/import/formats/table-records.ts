@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { parseStatus } from '../fields/status.ts';
 import { IMPORT_LIMITS } from '../limits.ts';
 import { assertRowCount, ImportFileError } from '../problems.ts';
 import type { ReportProgress } from '../progress.ts';
@@ -37,6 +38,18 @@ function splitHeaderLine(text: string) {
   return splits.reduce((best, split) => (split.cells.length > best.cells.length ? split : best));
 }
 
+/** True for lines of equal width in which a column has a word on top and numbers under it. */
+function hasUnknownHeader([first, ...others]: readonly TableRecord[]): boolean {
+  if (!first || others.length < 2) return false;
+  if (others.some(({ cells }) => cells.length !== first.cells.length)) return false;
+  return first.cells.some(
+    (name, index) =>
+      /^\D+$/.test(name) &&
+      !parseStatus(name) &&
+      others.every(({ cells }) => /^-?\d/.test(cells[index] ?? '')),
+  );
+}
+
 /** The line near the top that names the most known columns. Returns undefined for other text. */
 export function findTableHeader(text: string): TableHeader | undefined {
   let bodyOffset = 0;
@@ -60,7 +73,8 @@ export function findTableHeader(text: string): TableHeader | undefined {
   // One word above a list, such as "Webtoons", is a heading of notes and not a header.
   if (header.cells.length === 1)
     return /^(title|titre)$/i.test(header.cells.join()) ? header : undefined;
-  if (!hasTitleColumn && header.columns.length < 2) return undefined;
+  if (!hasTitleColumn && header.columns.length < 2 && !hasUnknownHeader(candidates))
+    return undefined;
 
   if (isAnimeTable(header.cells)) throw new ImportFileError('anime_list');
   if (!hasTitleColumn) throw new ImportFileError('no_title_column', header.line);
