@@ -19,7 +19,8 @@ const receiptRequestSchema = z.object({
   ids: z.array(z.string()).max(MAX_RECEIPT_IDS_PER_REQUEST),
 });
 
-export type PushMessage = z.infer<typeof messageSchema>;
+type PushMessage = z.infer<typeof messageSchema>;
+export type Delivery = PushMessage & { deliveredAt: number };
 
 interface TokenBehavior {
   /** The `details.error` of the ticket or of the receipt of each message to the token. */
@@ -49,7 +50,7 @@ function createErrorResult(token: string, error: string) {
 /** The rules of Expo's push service, with its documented limits. */
 export function createPushService(getTime: () => number) {
   /** The messages that reached a device, oldest first. */
-  const deliveries: (PushMessage & { deliveredAt: number })[] = [];
+  const deliveries: Delivery[] = [];
   const tokenBehaviors = new Map<string, TokenBehavior>();
   const receipts = new Map<string, { receipt: object; createdAt: number }>();
   // A monotonic clock, because tests move `getTime`.

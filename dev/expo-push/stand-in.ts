@@ -62,6 +62,8 @@ export async function createExpoPushStandIn({ http, standInUrl, getTime }: Stand
   const service = createPushService(getTime);
   const { deliveries, tokenBehaviors, receipts } = service;
   const api: ApiState = { faults: [], responseStatuses: [] };
+  /** The notification setting of every device's operating system. */
+  const systemSettings = { isBlocked: false };
   const eta = new Eta({ views: import.meta.dirname });
 
   await http.register(async (scope) => registerPushApi(scope, service, api), {
@@ -71,12 +73,18 @@ export async function createExpoPushStandIn({ http, standInUrl, getTime }: Stand
   http.get<{ Querystring: { token: string } }>('/expo-push/deliveries', ({ query }) =>
     deliveries.filter(({ to }) => to === query.token),
   );
+  http.get('/expo-push/system-settings', () => systemSettings);
+  http.post('/expo-push/system-settings/toggle', (_, reply) => {
+    systemSettings.isBlocked = !systemSettings.isBlocked;
+    return reply.redirect('/#expo-push');
+  });
 
   return {
     settings: { EXPO_PUSH_URL: standInUrl, EXPO_ACCESS_TOKEN: ACCESS_TOKEN },
     createServices: createNotificationServices,
     renderControlSection: () =>
       eta.render('control-section', {
+        ...systemSettings,
         deliveryCount: deliveries.length,
         deliveries: deliveries.slice(-LISTED_DELIVERY_COUNT).reverse(),
       }),
@@ -84,5 +92,6 @@ export async function createExpoPushStandIn({ http, standInUrl, getTime }: Stand
     tokenBehaviors,
     receipts,
     api,
+    systemSettings,
   };
 }
