@@ -1,6 +1,10 @@
+import { createModerator, listModerators } from '@tracker/server/admin/auth/moderators';
 import type { Database } from '@tracker/server/database/connection';
 
-// SCAFFOLD
-export async function createDevModerator(_db: Database) {
-  return { username: '', password: '' };
+const PASSWORD = 'local-development';
+
+export async function createDevModerator(db: Database, username = 'moderator') {
+  const usernames = await listModerators(db);
+  if (!usernames.includes(username)) await createModerator(db, username, PASSWORD);
+  return { username, password: PASSWORD };
 }

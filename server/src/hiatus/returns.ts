@@ -30,7 +30,8 @@ export async function confirmReturn(
     .selectFrom('series')
     .select('sourcePubStatus')
     .where('id', '=', seriesId)
-    .where('pubStatus', '=', 'hiatus')
+    // Reports stay pending when the source's status becomes unknown.
+    .where('pubStatus', 'in', ['hiatus', 'unknown'])
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!series) return null;
