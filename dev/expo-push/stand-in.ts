@@ -16,8 +16,8 @@ interface ApiState {
   faults: Fault[];
   /** The status of every response, oldest first. */
   responseStatuses: number[];
-  /** Awaited after a batch is delivered and before its tickets are returned. */
-  beforeTickets?: () => Promise<void>;
+  /** Called after a batch is delivered and before its tickets are returned. */
+  beforeTickets?: () => void;
 }
 
 function registerPushApi(
@@ -50,9 +50,9 @@ function registerPushApi(
     state.responseStatuses.push(reply.statusCode);
   });
 
-  api.post('/send', async ({ body }) => {
+  api.post('/send', ({ body }) => {
     const tickets = service.sendMessages(body);
-    await state.beforeTickets?.();
+    state.beforeTickets?.();
     return { data: tickets };
   });
   api.post('/getReceipts', ({ body }) => ({ data: service.getReceipts(body) }));

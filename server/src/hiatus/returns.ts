@@ -30,8 +30,7 @@ export async function confirmReturn(
     .selectFrom('series')
     .select('sourcePubStatus')
     .where('id', '=', seriesId)
-    // Reports stay pending when the source's status becomes unknown.
-    .where('pubStatus', 'in', ['hiatus', 'unknown'])
+    .where('pubStatus', '=', 'hiatus')
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!series) return null;

@@ -22,28 +22,6 @@ function findChapterRelease({ seriesId, previous, current }: SourceChange, found
   return { seriesId, chapter, previousChapter, foundAt };
 }
 
-/** An unknown status says nothing, so hiatus, then unknown, then ongoing is still a return. */
-async function trackHiatusEnd(transaction: Database, change: SourceChange): Promise<boolean> {
-  const { seriesId, previous, current } = change;
-  if (current.sourcePubStatus === 'unknown') {
-    if (previous.sourcePubStatus === 'hiatus') {
-      await transaction
-        .insertInto('unresolvedHiatuses')
-        .values({ seriesId })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
-    return false;
-  }
-  if (previous.sourcePubStatus !== 'unknown') return previous.sourcePubStatus === 'hiatus';
-
-  const { numDeletedRows } = await transaction
-    .deleteFrom('unresolvedHiatuses')
-    .where('seriesId', '=', seriesId)
-    .executeTakeFirstOrThrow();
-  return numDeletedRows > 0 && current.sourcePubStatus !== 'hiatus';
-}
-
 async function handleHiatusEnd(transaction: Database, change: SourceChange, now: Date) {
   const { seriesId, current } = change;
   const { returnConfirmed, returnedAt, pubStatusOverride } = await transaction
@@ -76,7 +54,8 @@ async function handleHiatusEnd(transaction: Database, change: SourceChange, now:
 async function handleStatusChanges(transaction: Database, changes: SourceChange[], now: Date) {
   if (changes.length === 0) return;
   for (const change of changes) {
-    if (await trackHiatusEnd(transaction, change)) await handleHiatusEnd(transaction, change, now);
+    if (change.previous.sourcePubStatus === 'hiatus')
+      await handleHiatusEnd(transaction, change, now);
   }
   const seriesIds = changes.map(({ seriesId }) => seriesId);
   await transaction
@@ -84,7 +63,7 @@ async function handleStatusChanges(transaction: Database, changes: SourceChange[
     .set({ returnConfirmed: false })
     .where('id', 'in', seriesIds)
     .where('returnConfirmed', '=', true)
-    .where('sourcePubStatus', 'not in', ['hiatus', 'unknown'])
+    .where('sourcePubStatus', '!=', 'hiatus')
     .execute();
 }
 

@@ -11,6 +11,4 @@ export interface HiatusTables {
     createdAt: Date;
     closedAt: Date | null;
   };
-  /** Series whose source status went from hiatus to unknown, and is still unknown. */
-  unresolvedHiatuses: { seriesId: number };
 }

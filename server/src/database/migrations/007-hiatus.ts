@@ -15,10 +15,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       where state = 'pending';
     create index on hiatus_reports (user_id, series_id);
 
-    create table unresolved_hiatuses (
-      series_id bigint primary key references series on delete cascade
-    );
-
     create index entries_on_hold on entries (id) where status = 'on_hold' and not removed;
   `.execute(db);
 }

@@ -1,0 +1,63 @@
+import { execFile } from 'node:child_process';
+import { expect, test } from 'vitest';
+import { setUpStack } from '../hiatus/support.ts';
+import { createAdminClient, signInModerator } from '../support/moderator.ts';
+import { ROOT_DIRECTORY } from '../support/web-build.ts';
+
+const { stack } = setUpStack();
+
+function runModeratorCommand(args, input = '') {
+  const options = { cwd: ROOT_DIRECTORY, env: { DATABASE_URL: stack.databaseUrl } };
+  return new Promise((resolve) => {
+    execFile(
+      process.execPath,
+      ['server/src/admin/moderator-command.ts', ...args],
+      options,
+      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
+    ).stdin.end(input);
+  });
+}
+
+async function canSignIn(username, password) {
+  return (await createAdminClient(stack).signIn({ username, password })).statusCode === 303;
+}
+
+test('add prints a generated password that signs in', async () => {
+  const { stdout } = await runModeratorCommand(['add', 'mina']);
+
+  expect(await canSignIn('mina', /Password: (\S+)/.exec(stdout)[1])).toBe(true);
+});
+
+test('add reads a password from standard input', async () => {
+  await runModeratorCommand(['add', 'joon', '--password-stdin'], 'a long pass phrase\n');
+
+  expect(await canSignIn('joon', 'a long pass phrase')).toBe(true);
+});
+
+test('list prints the usernames', async () => {
+  expect((await runModeratorCommand(['list'])).stdout.split('\n')).toContain('moderator');
+});
+
+test.each([
+  ['a password as an argument', ['add', 'ana', 'a-long-pass-phrase'], 'Usage'],
+  ['an empty password', ['add', 'ana', '--password-stdin'], '12 to 200 characters'],
+  ['a username that is taken', ['add', 'moderator'], 'already exists'],
+  ['an unknown moderator', ['remove', 'nobody'], 'No moderator is named nobody'],
+])('refuses %s', async (_, args, expectedMessage) => {
+  expect(await runModeratorCommand(args)).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining(expectedMessage),
+  });
+});
+
+test.each(['reset-password', 'remove'])(
+  '%s ends the sessions of the moderator',
+  async (command) => {
+    const username = `${command}-target`;
+    const client = await signInModerator(stack, username);
+
+    await runModeratorCommand([command, username]);
+
+    expect((await client.getPage('/admin')).headers.location).toBe('/admin/sign-in');
+  },
+);
