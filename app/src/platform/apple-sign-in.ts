@@ -1,6 +1,9 @@
 import type { AppleCredential } from '@tracker/core/api/account';
 import type { ComponentType } from 'react';
 
+/** The system could not complete the sign-in, for example because it has no Apple Account. */
+export class AppleSignInError extends Error {}
+
 export interface AppleButtonProps {
   /** The accessible name, in the app's language. */
   label: string;

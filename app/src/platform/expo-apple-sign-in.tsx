@@ -8,7 +8,7 @@ import {
 } from 'expo-apple-authentication';
 import { StyleSheet } from 'react-native';
 import { RADIUS, useIsDark } from '../ui/theme.ts';
-import type { AppleButtonProps, AppleSignIn } from './apple-sign-in.ts';
+import { AppleSignInError, type AppleButtonProps, type AppleSignIn } from './apple-sign-in.ts';
 
 function AppleButton({ label, onPress }: AppleButtonProps) {
   const { WHITE, BLACK } = AppleAuthenticationButtonStyle;
@@ -37,7 +37,7 @@ export const expoAppleSignIn: AppleSignIn = {
       return appleCredentialSchema.parse(await signInAsync({ requestedScopes: [], nonce }));
     } catch (error) {
       if (isCancellation(error)) return null;
-      throw error;
+      throw new AppleSignInError('signInAsync failed', { cause: error });
     }
   },
 };

@@ -4,6 +4,7 @@ import {
   sessionResponseSchema,
   type SessionResponse,
 } from '@tracker/core/api/session';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceServices } from '../../platform/device-services.ts';
 import { ApiError } from './errors.ts';
@@ -11,8 +12,9 @@ import { sendHttpRequest, type HttpDependencies } from './http.ts';
 
 const SECRET_BYTE_COUNT = 32;
 
+/** `deleted` lasts from the wipe until the new account's first session. */
 export type SessionStatus =
-  { state: 'unknown' } | { state: 'active'; userId: string } | { state: 'revoked' };
+  { state: 'active'; userId: string } | { state: 'unknown' | 'revoked' | 'deleted' };
 
 type SessionDependencies = HttpDependencies &
   Pick<DeviceServices, 'secretStore' | 'getRandomBytes'>;
@@ -25,70 +27,92 @@ export function createSessionManager(
 ) {
   const { secretStore, getRandomBytes } = dependencies;
   const statusStore = createStore<SessionStatus>(() => ({ state: 'unknown' }));
+  // Serializes uses of the secret, so that a late refusal never applies to its replacement.
+  const runExclusive = pLimit(1);
+  let currentSession: SessionResponse | null = null;
   let pendingSession: Promise<SessionResponse> | null = null;
-  let currentToken: string | null = null;
+  let nextSecret: string | null = null;
 
-  async function createSecret(): Promise<string> {
-    const bytes = getRandomBytes(SECRET_BYTE_COUNT);
-    const secret = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-    // Stored before its first use, so that a lost response cannot orphan the account.
+  function getNextSecret(): string {
+    nextSecret ??= Array.from(getRandomBytes(SECRET_BYTE_COUNT), (byte) =>
+      byte.toString(16).padStart(2, '0'),
+    ).join('');
+    return nextSecret;
+  }
+
+  async function storeNextSecret(): Promise<string> {
+    const secret = getNextSecret();
     await secretStore.writeSecret(secret);
+    nextSecret = null;
+    currentSession = null;
     return secret;
   }
 
-  async function handleRefusal(error: ApiError): Promise<void> {
-    if (error.code === SECRET_REVOKED) statusStore.setState({ state: 'revoked' }, true);
-    if (error.code === ACCOUNT_DELETED) {
-      // In this order, an interruption repeats the wipe and never uploads the deleted library.
-      await clearLocalData();
-      await createSecret();
-      statusStore.setState({ state: 'unknown' }, true);
-    }
+  function requestSession(secret: string): Promise<SessionResponse> {
+    return sendHttpRequest(dependencies, {
+      method: 'POST',
+      path: '/v1/sessions',
+      body: { secret },
+      schema: sessionResponseSchema,
+    });
+  }
+
+  async function wipeDevice(): Promise<void> {
+    // In this order, an interruption repeats the wipe and never uploads the deleted library.
+    await clearLocalData();
+    await storeNextSecret();
+    statusStore.setState({ state: 'deleted' }, true);
+  }
+
+  async function handleRefusal({ code }: ApiError): Promise<void> {
+    if (code === SECRET_REVOKED) statusStore.setState({ state: 'revoked' }, true);
+    if (code === ACCOUNT_DELETED) await wipeDevice();
   }
 
   async function openSession(): Promise<SessionResponse> {
+    // Stored before its first use, so that a lost response cannot orphan the account.
+    const secret = (await secretStore.readSecret()) ?? (await storeNextSecret());
     try {
-      const secret = (await secretStore.readSecret()) ?? (await createSecret());
-      const session = await sendHttpRequest(dependencies, {
-        method: 'POST',
-        path: '/v1/sessions',
-        body: { secret },
-        schema: sessionResponseSchema,
-      });
-      currentToken = session.token;
-      statusStore.setState({ state: 'active', userId: session.userId }, true);
-      return session;
+      currentSession = await requestSession(secret);
     } catch (error) {
       if (error instanceof ApiError) await handleRefusal(error);
       throw error;
     }
+    statusStore.setState({ state: 'active', userId: currentSession.userId }, true);
+    return currentSession;
   }
 
   return {
     statusStore,
 
     /** Concurrent callers share one request. */
-    getSession(): Promise<SessionResponse> {
-      pendingSession ??= openSession().catch((error: unknown) => {
+    async getSession(): Promise<SessionResponse> {
+      if (currentSession) return currentSession;
+      pendingSession ??= runExclusive(openSession).finally(() => {
         pendingSession = null;
-        throw error;
       });
       return pendingSession;
     },
 
     /** Makes the next `getSession` present the secret again, unless `token` is already replaced. */
     discardToken(token: string): void {
-      if (token !== currentToken) return;
-      currentToken = null;
-      pendingSession = null;
+      if (token === currentSession?.token) currentSession = null;
     },
 
+    /**
+     * Opens a session on the empty account that `replaceSecret` would move to, without moving.
+     * A revoked device signs in through it, so that a failed attempt changes nothing.
+     */
+    openProvisionalSession: () => requestSession(getNextSecret()),
+
     /** Moves to a new anonymous account; the next sync uploads the whole library to it. */
-    async replaceSecret(): Promise<void> {
-      await createSecret();
-      currentToken = null;
-      pendingSession = null;
-      statusStore.setState({ state: 'unknown' }, true);
-    },
+    replaceSecret: () =>
+      runExclusive(async () => {
+        await storeNextSecret();
+        statusStore.setState({ state: 'unknown' }, true);
+      }),
+
+    /** Erases the local data of a deleted account and moves to a new one. */
+    wipeDevice: () => runExclusive(wipeDevice),
   };
 }

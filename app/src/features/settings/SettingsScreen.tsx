@@ -4,8 +4,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
+import { Card } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen, ScreenScroll } from '../../ui/Screen.tsx';
+import { AccountCard } from '../account/AccountCard.tsx';
+import { DeleteAccountRow } from '../account/DeleteAccountRow.tsx';
 import { ImportExportRows } from '../import/ImportExportRows.tsx';
 import { NotificationSettingsRows } from '../notifications/NotificationSettingsRows.tsx';
 import { SubscriptionSettingsRows } from '../paywall/SubscriptionSettingsRows.tsx';
@@ -44,6 +47,7 @@ export function SettingsScreen() {
         <Columns
           first={
             <>
+<AccountCard />
               <RowSection title={t('settings.sections.general')}>
                 <DisplayNameRow />
                 <LanguageRow />
@@ -64,6 +68,7 @@ export function SettingsScreen() {
               <RowSection title={t('settings.sections.about')}>
                 <AboutRows />
               </RowSection>
+<Card isFlush><DeleteAccountRow /></Card>
             </>
           }
         />
