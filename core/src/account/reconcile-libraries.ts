@@ -33,15 +33,20 @@ interface Reconciliation {
   corrections: ChangeSet;
 }
 
+function mergeCopies({ winner, loser }: Reconciliation, kind: RecordKind, id: string): SyncRecord {
+  const copies = [winner, loser].flatMap<SyncRecord>((state) => state[kind].get(id) ?? []);
+  return copies.reduce<SyncRecord>(mergeRecords, createEmptyRecord(kind, id));
+}
+
 /** Stamps the fields of `expected` that the sync merge of both copies would resolve differently. */
 function overrideRecord(
-  { winner, loser, context, corrections }: Reconciliation,
+  reconciliation: Reconciliation,
   kind: RecordKind,
   id: string,
   expected: object,
 ): void {
-  const copies = [winner, loser].flatMap<SyncRecord>((state) => state[kind].get(id) ?? []);
-  const merged = copies.reduce<SyncRecord>(mergeRecords, createEmptyRecord(kind, id));
+  const { context, corrections } = reconciliation;
+  const merged = mergeCopies(reconciliation, kind, id);
   const differences = Object.entries(expected).filter(
     ([field, value]) =>
       field !== 'id' &&
@@ -111,6 +116,18 @@ function overrideRemovals(reconciliation: Reconciliation): void {
   }
 }
 
+/** A redirect that only one library knows would join a removed entry to one that is kept. */
+function overrideRedirectedRemovals(reconciliation: Reconciliation): void {
+  const libraries = [reconciliation.winner, reconciliation.loser];
+  const targetIds = new Set(libraries.flatMap((state) => [...state.redirectSources.keys()]));
+  for (const targetId of targetIds) {
+    const linkedIds = [...new Set(libraries.flatMap((state) => listLinkedSeriesIds(state, targetId)))];
+    const isKept = libraries.some((state) => linkedIds.some((id) => findEntry(state, id)));
+    if (!isKept) continue;
+    for (const id of linkedIds) overrideRecord(reconciliation, 'entries', id, { removed: false });
+  }
+}
+
 function combinePins(reconciliation: Reconciliation): void {
   const { winner, loser } = reconciliation;
   const pins = [...new Set([...getProfile(winner).pins, ...getProfile(loser).pins])];
@@ -134,6 +151,7 @@ export function reconcileLibraries(
   if (choice === 'merge') {
     overrideRemovals(thisWins);
     overrideRemovals(thatWins);
+    overrideRedirectedRemovals(thatWins);
     combinePins(thatWins);
   } else {
     discardLoser(choice === 'keep_this' ? thisWins : thatWins);

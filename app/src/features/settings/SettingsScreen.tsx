@@ -4,6 +4,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
+import { useLanguage } from '../../i18n/use-formatters.ts';
 import { Card } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen, ScreenScroll } from '../../ui/Screen.tsx';
@@ -21,6 +22,7 @@ import { RowSection } from './RowSection.tsx';
 function AboutRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const language = useLanguage();
   const { serverUrl } = useRuntime().services;
   return (
     <>
@@ -29,11 +31,15 @@ function AboutRows() {
         title={t('settings.credits.title')}
         onPress={() => navigation.navigate('Credits')}
       />
-      <ExternalLinkRow icon={FileText} title={t('settings.terms')} url={`${serverUrl}/terms`} />
+      <ExternalLinkRow
+        icon={FileText}
+        title={t('settings.terms')}
+        url={`${serverUrl}/terms?lang=${language}`}
+      />
       <ExternalLinkRow
         icon={LockKeyhole}
         title={t('settings.privacy')}
-        url={`${serverUrl}/privacy`}
+        url={`${serverUrl}/privacy?lang=${language}`}
       />
     </>
   );
@@ -47,7 +53,7 @@ export function SettingsScreen() {
         <Columns
           first={
             <>
-<AccountCard />
+              <AccountCard />
               <RowSection title={t('settings.sections.general')}>
                 <DisplayNameRow />
                 <LanguageRow />
@@ -68,7 +74,9 @@ export function SettingsScreen() {
               <RowSection title={t('settings.sections.about')}>
                 <AboutRows />
               </RowSection>
-<Card isFlush><DeleteAccountRow /></Card>
+              <Card isFlush>
+                <DeleteAccountRow />
+              </Card>
             </>
           }
         />

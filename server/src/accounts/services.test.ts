@@ -1,0 +1,55 @@
+import { generateKeyPairSync, randomBytes } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { parseConfig } from '../config.ts';
+import { createAccountServices } from './services.ts';
+
+const APPLE_SETTINGS = {
+  APPLE_SIGN_IN_CLIENT_ID: 'com.example.app',
+  APPLE_SIGN_IN_TEAM_ID: 'TEAM',
+  APPLE_SIGN_IN_KEY_ID: 'KEY',
+  APPLE_SIGN_IN_PRIVATE_KEY: generateKeyPairSync('ec', { namedCurve: 'P-256' })
+    .privateKey.export({ type: 'pkcs8', format: 'pem' })
+    .toString(),
+  APPLE_SIGN_IN_ENCRYPTION_KEY: randomBytes(32).toString('base64'),
+};
+
+function createServices(settings: Record<string, string>) {
+  const config = parseConfig({
+    DATABASE_URL: 'postgres://localhost/tracker',
+    SESSION_SIGNING_KEY: randomBytes(32).toString('base64'),
+    PUBLIC_URL: 'https://example.com',
+    JOURNAL_DIRECTORY: 'journal',
+    COVER_DIRECTORY: 'covers',
+    ...settings,
+  });
+  return createAccountServices(config);
+}
+
+test('without Apple settings the feature is off', () => {
+  expect(createServices({}).appleSignIn).toBeNull();
+});
+
+test('partial settings are refused with the names of the missing ones', () => {
+  const settings = { ...APPLE_SETTINGS, APPLE_SIGN_IN_TEAM_ID: '', APPLE_SIGN_IN_KEY_ID: '' };
+
+  expect(() => createServices(settings)).toThrow(
+    /APPLE_SIGN_IN_TEAM_ID: Missing\s+APPLE_SIGN_IN_KEY_ID: Missing$/,
+  );
+});
+
+test.each(['APPLE_SIGN_IN_PRIVATE_KEY', 'APPLE_SIGN_IN_ENCRYPTION_KEY'])(
+  'a malformed %s is refused',
+  (name) => {
+    expect(() => createServices({ ...APPLE_SETTINGS, [name]: 'secret' })).toThrow(
+      `${name}: Expected`,
+    );
+  },
+);
+
+test('the private key may be on one line, with escaped line breaks', () => {
+  const privateKey = APPLE_SETTINGS.APPLE_SIGN_IN_PRIVATE_KEY.replaceAll('\n', '\\n');
+
+  const services = createServices({ ...APPLE_SETTINGS, APPLE_SIGN_IN_PRIVATE_KEY: privateKey });
+
+  expect(services.appleSignIn).not.toBeNull();
+});
