@@ -1,12 +1,12 @@
 import { movePin } from '@tracker/core/library/actions/pins';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import Sortable, {
   type SortableGridDragEndParams,
   type SortableGridProps,
 } from 'react-native-sortables';
 import { useLibraryAction } from '../../data/hooks/use-library-action.ts';
 import { playTapHaptic } from '../../platform/haptics.ts';
-import { LONG_PRESS_MS, type ItemHandlers, type ItemProps } from './items/item-props.ts';
+import { DRAG_DELAY_MS, type ItemHandlers, type ItemProps } from './items/item-props.ts';
 
 interface PinGridProps {
   pinnedIds: string[];
@@ -27,19 +27,25 @@ export function PinGrid({
   scrollableRef,
 }: PinGridProps) {
   const runAction = useLibraryAction();
+  const [failureCount, setFailureCount] = useState(0);
+  const savePosition = async (seriesId: string, index: number) => {
+    if ((await runAction(movePin(seriesId, index))) === 'failed') setFailureCount(failureCount + 1);
+  };
   const handleDragEnd = ({ key, fromIndex, toIndex }: SortableGridDragEndParams<string>) => {
     if (fromIndex === toIndex) handlers.onOpenMenu(key);
-    else void runAction(movePin(key, toIndex));
+    else void savePosition(key, toIndex);
   };
   return (
     <Sortable.Grid
+      // The grid keeps its own order, so it is remounted when that order could not be saved.
+      key={failureCount}
       {...arrangement}
       data={pinnedIds}
       renderItem={({ item }) => <Item seriesId={item} handlers={handlers} isDraggable />}
       rowGap={gap}
       columnGap={gap}
       customHandle
-      dragActivationDelay={LONG_PRESS_MS}
+      dragActivationDelay={DRAG_DELAY_MS}
       activeItemScale={1.04}
       enableActiveItemSnap={false}
       scrollableRef={scrollableRef}

@@ -36,13 +36,14 @@ export function EntryRow({ row, isChecked, style, ...props }: EntryRowProps) {
   const title = series.title || t('common.unknownSeries');
   const statusLabel = t(`common.status.${entry.status}`);
   const progressLabel = formatProgress(chapter, series.latestChapter);
+  const ratingLabel = entry.rating && t('library.rating', { rating: formatRating(entry.rating) });
   const isCheckbox = isChecked !== undefined;
+  const name = isCheckbox ? title : t('series.open', { title });
   return (
     <Touchable
       role={isCheckbox ? 'checkbox' : 'button'}
-      label={isCheckbox ? title : t('series.open', { title })}
+      label={[name, progressLabel, statusLabel, ratingLabel].filter(Boolean).join(', ')}
       aria-checked={isChecked}
-      accessibilityHint={`${statusLabel}, ${progressLabel}`}
       style={[styles.row, style]}
       {...props}
     >

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../ui/theme.ts';
 import { useTabColumnCount } from '../../ui/use-tab-column-count.ts';
 import { HeldEntriesNotice } from '../import/HeldEntriesNotice.tsx';
-import { EntryRow } from './EntryRow.tsx';
 import { RemoveEntriesSheet } from './RemoveEntriesSheet.tsx';
 import { SwipeableEntryRow } from './SwipeableEntryRow.tsx';
 
@@ -41,17 +40,14 @@ export function LibraryList({
         data={rows}
         numColumns={columnCount}
         keyExtractor={({ entry }) => entry.id}
-        renderItem={({ item }) =>
-          selectedIds ? (
-            <EntryRow
-              row={item}
-              isChecked={selectedIds.has(item.entry.id)}
-              onPress={() => onToggle(item.entry.id)}
-            />
-          ) : (
-            <SwipeableEntryRow row={item} onSelect={onToggle} onRequestRemoval={setRowToRemove} />
-          )
-        }
+        renderItem={({ item }) => (
+          <SwipeableEntryRow
+            row={item}
+            isChecked={selectedIds?.has(item.entry.id)}
+            onToggle={onToggle}
+            onRequestRemoval={setRowToRemove}
+          />
+        )}
         ListHeaderComponent={HeldEntriesNotice}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={{ disabled: true }}

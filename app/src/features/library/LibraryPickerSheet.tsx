@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { EntryRow } from './EntryRow.tsx';
 import { useLibraryRows } from './use-library-rows.ts';
@@ -29,7 +30,21 @@ export function LibraryPickerSheet({
 }: LibraryPickerSheetProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const { allRows, matchingRows } = useLibraryRows('rating', query);
+  const { isLoading, allRows, matchingRows } = useLibraryRows('rating', query);
+  const emptyState =
+    allRows.length === 0 ? (
+      <EmptyState
+        icon={LibraryBig}
+        title={t('library.empty.title')}
+        message={t('library.empty.pickerMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        title={t('library.noMatch.title')}
+        message={t('library.noMatch.pickerMessage')}
+      />
+    );
   return (
     <Sheet title={title} layout="fill" onClose={onClose}>
       <SearchField
@@ -48,21 +63,7 @@ export function LibraryPickerSheet({
             onPress={() => onSelect(item.entry.id)}
           />
         )}
-        ListEmptyComponent={
-          allRows.length === 0 ? (
-            <EmptyState
-              icon={LibraryBig}
-              title={t('library.empty.title')}
-              message={t('library.empty.pickerMessage')}
-            />
-          ) : (
-            <EmptyState
-              icon={SearchX}
-              title={t('library.noMatch.title')}
-              message={t('library.noMatch.pickerMessage')}
-            />
-          )
-        }
+        ListEmptyComponent={isLoading ? <SkeletonRows /> : emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />

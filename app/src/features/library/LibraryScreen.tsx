@@ -19,6 +19,7 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
+import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { CustomSeriesSheet } from '../custom-series/CustomSeriesSheet.tsx';
 import { STATUS_ICONS } from '../series/status-icons.ts';
@@ -42,7 +43,7 @@ export function LibraryScreen() {
   const [genres, setGenres] = useState<string[]>([]);
   const [isAddingSeries, setIsAddingSeries] = useState(false);
   const { selectedIds, selectIds, toggleId, endSelection } = useSelection();
-  const { allRows, matchingRows } = useLibraryRows(sort, query);
+  const { isLoading, allRows, matchingRows } = useLibraryRows(sort, query);
 
   const genreRows = filterRowsByGenres(matchingRows, genres);
   const visibleRows = filterRowsByStatus(genreRows, status);
@@ -101,9 +102,9 @@ export function LibraryScreen() {
       isTab
       headerActions={headerActions}
     >
-      {allRows.length === 0 ? (
-        <EmptyLibrary />
-      ) : (
+      {isLoading && <SkeletonRows />}
+      {!isLoading && allRows.length === 0 && <EmptyLibrary />}
+      {allRows.length > 0 && (
         <>
           <SearchField
             label={t('library.search')}

@@ -13,12 +13,19 @@ import { EntryRow } from './EntryRow.tsx';
 
 interface SwipeableEntryRowProps {
   row: LibraryRow;
-  onSelect: (seriesId: string) => void;
+  /** Undefined outside the multi-select mode. */
+  isChecked: boolean | undefined;
+  onToggle: (seriesId: string) => void;
   onRequestRemoval: (row: LibraryRow) => void;
 }
 
 /** A tap opens the series, a long press selects it and a swipe to the left asks to remove it. */
-export function SwipeableEntryRow({ row, onSelect, onRequestRemoval }: SwipeableEntryRowProps) {
+export function SwipeableEntryRow({
+  row,
+  isChecked,
+  onToggle,
+  onRequestRemoval,
+}: SwipeableEntryRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -26,10 +33,12 @@ export function SwipeableEntryRow({ row, onSelect, onRequestRemoval }: Swipeable
   // A swipe with a mouse ends in a click, which must not open the series.
   const hasSwiped = useRef(false);
   const seriesId = row.entry.id;
+  const isSelecting = isChecked !== undefined;
 
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={!isSelecting}
       overshootRight={false}
       renderRightActions={() => (
         <View style={styles.removeArea}>
@@ -47,15 +56,17 @@ export function SwipeableEntryRow({ row, onSelect, onRequestRemoval }: Swipeable
     >
       <EntryRow
         row={row}
+        isChecked={isChecked}
         onPressIn={() => {
           hasSwiped.current = false;
         }}
         onPress={() => {
-          if (!hasSwiped.current) navigation.navigate('SeriesDetail', { seriesId });
+          if (isSelecting) onToggle(seriesId);
+          else if (!hasSwiped.current) navigation.navigate('SeriesDetail', { seriesId });
         }}
         onLongPress={() => {
           playTapHaptic();
-          onSelect(seriesId);
+          onToggle(seriesId);
         }}
         accessibilityActions={[{ name: 'remove', label: t('library.remove.action') }]}
         onAccessibilityAction={() => onRequestRemoval(row)}

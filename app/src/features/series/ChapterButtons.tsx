@@ -4,22 +4,24 @@ import { getChapter } from '@tracker/core/library/selectors';
 import type { SeriesDisplay } from '@tracker/core/library/series-display';
 import { MAX_CHAPTER } from '@tracker/core/limits';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { useLibraryAction } from '../../data/hooks/use-library-action.ts';
 import { useLibrary } from '../../data/hooks/use-library.ts';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { playTapHaptic } from '../../platform/haptics.ts';
-import { createStyles } from '../../ui/create-styles.ts';
 import { Seal } from '../../ui/Seal.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+
+const MINUS_ONE_PATH = 'M25 47h22v8H25zM63 31h10v38H62V44h-9v-7c6 0 9-2 10-6z';
 
 interface ChapterButtonProps {
   series: Pick<SeriesDisplay, 'id' | 'title'>;
@@ -46,7 +48,6 @@ function useStepChapter(seriesId: string, onStep?: () => void) {
 
 export function IncrementButton({ series, size, onStep }: ChapterButtonProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const stepChapter = useStepChapter(series.id, onStep);
   const isDisabled = useLibrary((state) => getChapter(state, series.id) >= MAX_CHAPTER);
   const pressDepth = useSharedValue(0);
@@ -73,7 +74,7 @@ export function IncrementButton({ series, size, onStep }: ChapterButtonProps) {
 
 export function DecrementButton({ series, size, onStep }: ChapterButtonProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const colors = useColors();
   const stepChapter = useStepChapter(series.id, onStep);
   const isDisabled = useLibrary((state) => getChapter(state, series.id) === 0);
   return (
@@ -83,20 +84,12 @@ export function DecrementButton({ series, size, onStep }: ChapterButtonProps) {
       onPress={() => stepChapter(decrementChapter(series.id))}
       style={styles.target}
     >
-      <View style={[styles.decrement, { width: size, height: size, borderRadius: size / 4 }]}>
-        <Text variant={size < 40 ? 'badge' : 'bodyStrong'} maxFontSizeMultiplier={1.3}>
-          −1
-        </Text>
-      </View>
+      <Svg aria-hidden width={size} height={size} viewBox="-10 -10 120 120">
+        <Rect x={-10} y={-10} width={120} height={120} rx={30} fill={colors.surfaceRaised} />
+        <Path d={MINUS_ONE_PATH} fill={colors.text} />
+      </Svg>
     </Touchable>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  target: { alignItems: 'center', justifyContent: 'center' },
-  decrement: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.surfaceRaised,
-  },
-}));
+const styles = StyleSheet.create({ target: { alignItems: 'center', justifyContent: 'center' } });

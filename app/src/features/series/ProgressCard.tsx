@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChapter } from '../../data/hooks/use-library.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -20,7 +21,6 @@ import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { useFormatters } from '../../i18n/use-formatters.ts';
 import { DecrementButton, IncrementButton } from './ChapterButtons.tsx';
 import { ChapterSheet } from './ChapterSheet.tsx';
 import { STATUS_ICONS } from './status-icons.ts';
@@ -52,13 +52,18 @@ export function ProgressCard({ series, status }: ProgressCardProps) {
   const idleCaption = isCaughtUp(chapter, latestChapter)
     ? t('series.chapter.upToDate')
     : t('series.chapter.typeHint');
+  const caption =
+    unreadCount > 0 ? t('series.chapter.unread', { count: unreadCount }) : idleCaption;
 
   return (
     <Card>
       <View style={styles.stepper}>
         <DecrementButton series={series} size={44} />
         <Touchable
-          label={t('series.chapter.type', { progress: formatProgress(chapter, latestChapter) })}
+          label={t('series.chapter.type', {
+            progress: formatProgress(chapter, latestChapter),
+            caption,
+          })}
           onPress={() => setIsTyping(true)}
           style={styles.number}
         >
@@ -75,7 +80,7 @@ export function ProgressCard({ series, status }: ProgressCardProps) {
           </Text>
           <View style={styles.caption}>
             <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.captionText}>
-              {unreadCount > 0 ? t('series.chapter.unread', { count: unreadCount }) : idleCaption}
+              {caption}
             </Text>
             <Icon icon={Pencil} size={12} color="textMuted" />
           </View>

@@ -16,12 +16,12 @@ import { SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 const STAR_VALUES = [1, 2, 3, 4, 5];
-const STAR_SIZE = 32;
+const STAR_SIZE = 28;
 
 function StarIcon({ filledFraction }: { filledFraction: number }) {
   return (
     <View>
-      <Icon icon={Star} size={STAR_SIZE} color="border" isFilled />
+      <Icon icon={Star} size={STAR_SIZE} color={filledFraction > 0 ? 'warning' : 'textMuted'} />
       <View style={[styles.fill, { width: STAR_SIZE * filledFraction }]}>
         <View style={styles.fullStar}>
           <Icon icon={Star} size={STAR_SIZE} color="warning" isFilled />

@@ -20,8 +20,12 @@ import { ProgressCard } from './ProgressCard.tsx';
 import { RatingCard } from './RatingCard.tsx';
 import { DETAIL_MAX_WIDTH, SeriesHero } from './SeriesHero.tsx';
 import { StatusPicker } from './StatusPicker.tsx';
+import { TitleBar } from './TitleBar.tsx';
 import { useChangeStatus } from './use-change-status.ts';
 import { useTitledSeries } from './use-titled-series.ts';
+
+/** The scroll offset at which the title reaches the back button. */
+const TITLE_BAR_OFFSET = 200;
 
 interface SeriesDetailProps {
   seriesId: string;
@@ -38,6 +42,7 @@ export function SeriesDetail({ seriesId, showsNoteOnHold, fallback }: SeriesDeta
   const details = useSeries(seriesId);
   const status = useLibrary((state) => findEntry(state, seriesId)?.status);
   const [isPausing, setIsPausing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const showsBanner = status === 'reading' || (status === 'on_hold' && showsNoteOnHold);
 
   const selectStatus = (nextStatus: ReadingStatus) => {
@@ -46,38 +51,43 @@ export function SeriesDetail({ seriesId, showsNoteOnHold, fallback }: SeriesDeta
   };
 
   return (
-    // The sheets are descendants, so without this their first tap would only close the keyboard.
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xxl }}
-    >
-      <SeriesHero series={series} />
-      <View style={[styles.body, isWide && styles.wideBody]}>
-        <View style={[styles.controls, isWide && styles.column]}>
-          <ProgressCard series={series} status={status} />
-          {showsBanner && (
-            <PauseNoteBanner seriesId={seriesId} isDismissible={status === 'reading'} />
-          )}
-          <StatusPicker status={status} onSelect={selectStatus} />
-          <HiatusReportCard seriesId={seriesId} />
-          <RatingCard seriesId={seriesId} isInLibrary={status !== undefined} />
+    <>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_BAR_OFFSET)}
+        // The sheets are descendants: without this, their first tap only closes the keyboard.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xxl }}
+      >
+        <SeriesHero series={series} />
+        <View style={[styles.body, isWide && styles.wideBody]}>
+          <View style={[styles.controls, isWide && styles.column]}>
+            <ProgressCard series={series} status={status} />
+            {showsBanner && (
+              <PauseNoteBanner seriesId={seriesId} isDismissible={status === 'reading'} />
+            )}
+            <StatusPicker status={status} onSelect={selectStatus} />
+            <HiatusReportCard seriesId={seriesId} />
+            <RatingCard seriesId={seriesId} isInLibrary={status !== undefined} />
+          </View>
+          <View style={[styles.sections, isWide && styles.column]}>
+            {details && <AboutSection series={details} shownTitle={series.title} />}
+            {series.isCustom && <CustomSeriesSection series={series} />}
+            {!details && !series.isCustom && fallback}
+            <NotesSection seriesId={seriesId} omitsCurrentNote={showsBanner} />
+            <HistorySection seriesId={seriesId} />
+            <Card isFlush>
+              <AddToListRow seriesId={seriesId} />
+              {status && <EntryOptions series={series} status={status} />}
+            </Card>
+          </View>
         </View>
-        <View style={[styles.sections, isWide && styles.column]}>
-          {details && <AboutSection series={details} shownTitle={series.title} />}
-          {series.isCustom && <CustomSeriesSection series={series} />}
-          {!details && !series.isCustom && fallback}
-          <NotesSection seriesId={seriesId} omitsCurrentNote={showsBanner} />
-          <HistorySection seriesId={seriesId} />
-          <Card isFlush>
-            <AddToListRow seriesId={seriesId} />
-            {status && <EntryOptions series={series} status={status} />}
-          </Card>
-        </View>
-      </View>
-      {isPausing && (
-        <PauseNoteSheet series={series} mode="pause" onClose={() => setIsPausing(false)} />
-      )}
-    </ScrollView>
+        {isPausing && (
+          <PauseNoteSheet series={series} mode="pause" onClose={() => setIsPausing(false)} />
+        )}
+      </ScrollView>
+      {isScrolled && <TitleBar title={series.title} />}
+    </>
   );
 }
 

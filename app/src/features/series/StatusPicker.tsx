@@ -18,33 +18,39 @@ export function StatusPicker({ status, onSelect }: StatusPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={t('series.status.label')} style={styles.group}>
-      {READING_STATUSES.map((option) => {
-        const isSelected = option === status;
-        const label = t(`common.status.${option}`);
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            label={label}
-            aria-checked={isSelected}
-            onPress={() => {
-              if (!isSelected) onSelect(option);
-            }}
-            style={[styles.option, isSelected && styles.selected]}
-          >
-            <Icon icon={STATUS_ICONS[option]} color={isSelected ? 'background' : 'textMuted'} />
-            <Text variant="badge" color={isSelected ? 'background' : 'text'}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View style={styles.picker}>
+      <Text variant="label" color="textMuted">
+        {status ? t('series.status.inLibrary') : t('series.status.addToLibrary')}
+      </Text>
+      <View role="radiogroup" aria-label={t('series.status.label')} style={styles.group}>
+        {READING_STATUSES.map((option) => {
+          const isSelected = option === status;
+          const label = t(`common.status.${option}`);
+          return (
+            <Touchable
+              key={option}
+              role="radio"
+              label={label}
+              aria-checked={isSelected}
+              onPress={() => {
+                if (!isSelected) onSelect(option);
+              }}
+              style={[styles.option, isSelected && styles.selected]}
+            >
+              <Icon icon={STATUS_ICONS[option]} color={isSelected ? 'background' : 'textMuted'} />
+              <Text variant="badge" color={isSelected ? 'background' : 'text'}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  picker: { gap: SPACING.sm },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   option: {
     flexGrow: 1,

@@ -14,7 +14,7 @@ export function describeSeriesFacts(series: SeriesFacts, t: TFunction): string {
     year === null ? '' : t('series.facts.year', { year }),
     '.',
   ].join('');
-  if (!latestChapter) return introduction;
+  if (!latestChapter) return `${introduction} ${t('series.facts.unknownLength')}`;
   const chapters = t('common.chapterCount', { count: latestChapter });
   return `${introduction} ${t(`series.facts.length.${pubStatus}`, { chapters })}`;
 }

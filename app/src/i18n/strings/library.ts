@@ -4,6 +4,7 @@ export const library = defineStrings({
   en: {
     search: 'Search your library',
     allStatuses: 'All',
+    rating: '{{rating}} out of 5',
     sort: {
       label: 'Sort by',
       current: 'Sort by: {{title}}',
@@ -64,6 +65,7 @@ export const library = defineStrings({
   fr: {
     search: 'Chercher dans vos séries',
     allStatuses: 'Tout',
+    rating: '{{rating}} sur 5',
     sort: {
       label: 'Trier par',
       current: 'Trier par : {{title}}',

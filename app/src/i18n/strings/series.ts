@@ -15,8 +15,8 @@ export const series = defineStrings({
       unread_other: '{{count, number}} unread',
       upToDate: 'Up to date',
       catchUp: 'Caught up',
-      type: '{{progress}}. Type a chapter number',
-      typeHint: 'Type a number',
+      type: '{{progress}}, {{caption}}. Type a chapter number',
+      typeHint: 'Edit',
       sheetTitle: 'Where are you up to?',
       field: 'Last chapter read',
       latest: 'Latest chapter: {{chapter}}',
@@ -25,6 +25,8 @@ export const series = defineStrings({
     },
     status: {
       label: 'Status',
+      inLibrary: 'In your library',
+      addToLibrary: 'Add to your library',
       markCompleted: 'Mark completed?',
       moved_one: 'Moved to {{status}}',
       moved_other: '{{count, number}} series moved to {{status}}',
@@ -106,6 +108,7 @@ export const series = defineStrings({
       authors: ' by {{names}}',
       twoAuthors: '{{first}} and {{second}}',
       year: ', first published in {{year}}',
+      unknownLength: 'Its chapter count isn’t known yet.',
       length: {
         ongoing: 'Still running, with {{chapters}} so far.',
         hiatus: 'On a break after {{chapters}}.',
@@ -135,8 +138,8 @@ export const series = defineStrings({
       unread_other: '{{count, number}} non lus',
       upToDate: 'À jour',
       catchUp: 'J’ai tout lu',
-      type: '{{progress}}. Saisir un numéro de chapitre',
-      typeHint: 'Saisir un numéro',
+      type: '{{progress}}, {{caption}}. Saisir un numéro de chapitre',
+      typeHint: 'Modifier',
       sheetTitle: 'Où en êtes-vous ?',
       field: 'Dernier chapitre lu',
       latest: 'Dernier chapitre paru : {{chapter}}',
@@ -145,6 +148,8 @@ export const series = defineStrings({
     },
     status: {
       label: 'Statut',
+      inLibrary: 'Dans votre bibliothèque',
+      addToLibrary: 'Ajouter à votre bibliothèque',
       markCompleted: 'Lecture terminée ?',
       moved_one: 'Série classée dans « {{status}} »',
       moved_other: '{{count, number}} séries classées dans « {{status}} »',
@@ -190,7 +195,11 @@ export const series = defineStrings({
       bannerTitle: 'Là où vous en étiez',
       stoppedAt: 'Chapitre {{chapter}} · {{date}}',
     },
-    notes: { title: 'Vos mémos', delete: 'Supprimer le mémo du {{date}}', deleted: 'Mémo supprimé' },
+    notes: {
+      title: 'Vos mémos',
+      delete: 'Supprimer le mémo du {{date}}',
+      deleted: 'Mémo supprimé',
+    },
     history: {
       title: 'Historique de lecture',
       readOne: 'Chapitre {{chapter}} lu',
@@ -226,6 +235,7 @@ export const series = defineStrings({
       authors: ' signé {{names}}',
       twoAuthors: '{{first}} et {{second}}',
       year: ', lancé en {{year}}',
+      unknownLength: 'Son nombre de chapitres n’est pas encore connu.',
       length: {
         ongoing: 'Toujours en cours, avec {{chapters}} à ce jour.',
         hiatus: 'Interrompu après {{chapters}}.',

@@ -27,13 +27,14 @@ export function CardItem({ seriesId, handlers, isDraggable }: ItemProps) {
     useItemProgress(seriesId);
   const openReadLink = useOpenReadLink(seriesId);
   const { title, latestChapter } = series;
+  const isUpToDate = isCaughtUp(chapter, latestChapter);
   return (
     <Card isFlush role="group" aria-label={title}>
       <OpenSeriesButton
         series={series}
         handlers={handlers}
         isDraggable={isDraggable}
-        hint={progressLabel}
+        details={isUpToDate ? [progressLabel, t('series.chapter.upToDate')] : [progressLabel]}
         style={styles.body}
       >
         <Cover series={series} width={COVER_WIDTH} style={styles.cover} />
@@ -45,7 +46,7 @@ export function CardItem({ seriesId, handlers, isDraggable }: ItemProps) {
             <Text variant="label" color="textMuted" numberOfLines={1}>
               {progressLabel}
             </Text>
-            {isCaughtUp(chapter, latestChapter) && (
+            {isUpToDate && (
               <Text variant="badge" color="success" numberOfLines={1} style={styles.shrinking}>
                 {t('series.chapter.upToDate')}
               </Text>

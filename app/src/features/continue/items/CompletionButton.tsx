@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import { STATUS_ICONS } from '../../series/status-icons.ts';
 import { useChangeStatus } from '../../series/use-change-status.ts';
 
 interface CompletionButtonProps {
@@ -21,7 +20,7 @@ export function CompletionButton({ seriesId, style }: CompletionButtonProps) {
       onPress={() => void changeStatus([seriesId], 'completed')}
       style={[styles.button, style]}
     >
-      <Badge label={label} icon={STATUS_ICONS.completed} tone="inverse" />
+      <Badge label={label} tone="accent" />
     </Touchable>
   );
 }

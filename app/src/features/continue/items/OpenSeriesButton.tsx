@@ -6,12 +6,12 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { playTapHaptic } from '../../../platform/haptics.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import { LONG_PRESS_MS, type ItemProps } from './item-props.ts';
+import { DRAG_DELAY_MS, type ItemProps } from './item-props.ts';
 
 interface OpenSeriesButtonProps extends Omit<ItemProps, 'seriesId'> {
   series: SeriesDisplay;
-  /** For screen readers, which do not read the children. */
-  hint?: string;
+  /** The text of `children` after the title; it completes the accessible name. */
+  details?: string[];
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -21,7 +21,7 @@ export function OpenSeriesButton({
   series,
   handlers,
   isDraggable,
-  hint,
+  details = [],
   style,
   children,
 }: OpenSeriesButtonProps) {
@@ -29,10 +29,9 @@ export function OpenSeriesButton({
   const navigation = useNavigation();
   const button = (
     <Touchable
-      label={t('series.open', { title: series.title })}
-      accessibilityHint={hint}
+      label={[t('series.open', { title: series.title }), ...details].join(', ')}
       onPress={() => navigation.navigate('SeriesDetail', { seriesId: series.id })}
-      delayLongPress={LONG_PRESS_MS}
+      delayLongPress={isDraggable ? DRAG_DELAY_MS : undefined}
       onLongPress={() => {
         // PinGrid opens the menu of a draggable item, if it is released without a move.
         if (isDraggable) return;

@@ -11,4 +11,4 @@ export interface ItemProps {
   isDraggable?: boolean;
 }
 
-export const LONG_PRESS_MS = 350;
+export const DRAG_DELAY_MS = 350;
