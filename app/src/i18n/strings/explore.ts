@@ -35,7 +35,7 @@ export const explore = defineStrings({
     },
     empty: { title: 'No series here yet', message: 'Try another ranking, or search by name.' },
     forYou: {
-      becauseRated: 'Because you rated {{title}} {{rating}}',
+      becauseRated: 'Because you rated {{title}} {{rating}}/5',
       becauseOwned: 'Because {{title}} is in your library',
       rateMore_one: 'Rate {{count}} more series to get your own picks',
       rateMore_other: 'Rate {{count}} more series to get your own picks',
@@ -82,7 +82,7 @@ export const explore = defineStrings({
       message: 'Essayez un autre classement, ou cherchez par titre.',
     },
     forYou: {
-      becauseRated: 'Parce que vous avez mis {{rating}} à {{title}}',
+      becauseRated: 'Parce que vous avez mis {{rating}}/5 à {{title}}',
       becauseOwned: 'Parce que {{title}} est dans votre bibliothèque',
       rateMore_one: 'Notez encore {{count}} série pour obtenir vos suggestions',
       rateMore_other: 'Notez encore {{count}} séries pour obtenir vos suggestions',

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+import { SERVER_URL } from './support/api.ts';
+import { buildSeries, renderApp } from './support/render-app.tsx';
+
+const CLIMBER = buildSeries(1, 'Ascent of Ash', { aliases: ['The Tower Climber'] });
+const LEDGER = buildSeries(2, 'Crimson Ledger', { followersOrigin: 'readers' });
+
+const RANKING_HANDLER = http.get(`${SERVER_URL}/v1/rankings/most-followed`, () =>
+  HttpResponse.json({ results: [CLIMBER, LEDGER], next: null, isFilling: false }),
+);
+
+test('Search highlights the ranges that the server returns', async () => {
+  const results = [{ series: CLIMBER, matched: 'The Tower Climber', ranges: [[4, 15]] }];
+  const handlers = [http.get(`${SERVER_URL}/v1/search`, () => HttpResponse.json({ results }))];
+  await renderApp({ path: 'search', handlers });
+
+  await fireEvent.changeText(screen.getByLabelText('Search series'), 'tower climb');
+
+  expect(await screen.findByTestId('highlight')).toHaveTextContent('Tower Climb');
+  expect(screen.queryByText('Limited results')).not.toBeOnTheScreen();
+});
+
+test('Search falls back to the device while offline', async () => {
+  await renderApp({ path: 'search', series: [CLIMBER, LEDGER] });
+
+  await fireEvent.changeText(screen.getByLabelText('Search series'), 'legder');
+
+  expect(await screen.findByTestId('highlight')).toHaveTextContent('Ledger');
+  expect(screen.getByText('Limited results')).toBeOnTheScreen();
+});
+
+test('Explore adds a ranked series with one tap', async () => {
+  await renderApp({ path: 'explore', handlers: [RANKING_HANDLER] });
+
+  await fireEvent.press(await screen.findByLabelText('Add Crimson Ledger to your library'));
+
+  expect(await screen.findByLabelText('In your library: Crimson Ledger')).toBeOnTheScreen();
+});
+
+test('Explore names both origins when a ranking mixes them', async () => {
+  await renderApp({ path: 'explore', handlers: [RANKING_HANDLER] });
+
+  expect(await screen.findByText('Followers on MangaUpdates and in this app')).toBeOnTheScreen();
+});
+
+test('For You works offline', async () => {
+  const ratedSeries = [3, 4, 5].map((id) => buildSeries(id, `Duel No. ${id}`));
+  const entries = ratedSeries.map(({ id, sourceId }) => ({ seriesId: id, rating: sourceId - 0.5 }));
+  await renderApp({ path: 'explore', series: [CLIMBER, ...ratedSeries], entries });
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'For You' }));
+
+  expect(await screen.findByText(/^Because you rated Duel No\. 5 4\.5/)).toBeOnTheScreen();
+  expect(screen.getByText('Ascent of Ash')).toBeOnTheScreen();
+});
