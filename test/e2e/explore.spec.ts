@@ -6,11 +6,17 @@ import { setAirplaneMode } from './support/network.ts';
 const SEEDS = [
   { title: 'Iron Orchard', sourceFollowers: 900, sourceRating: 7, genres: ['Action'] },
   { title: 'Salt and Silk', sourceFollowers: 200, sourceRating: 9, genres: ['Romance'] },
-  { title: 'Last Lantern', sourceFollowers: 500, sourceRating: 8, genres: ['Action'], sourcePubStatus: 'finished' },
+  {
+    title: 'Last Lantern',
+    sourceFollowers: 500,
+    sourceRating: 8,
+    genres: ['Action'],
+    sourcePubStatus: 'finished',
+  },
 ];
 
 function getRankedSeries(page, title: string, rank: number) {
-  return page.getByRole('button', { name: `${title}, number ${rank},` });
+  return page.getByRole('button', { name: new RegExp(`^${rank}, ${title},`) });
 }
 
 function selectSegment(page, name: string) {
@@ -18,11 +24,14 @@ function selectSegment(page, name: string) {
 }
 
 for (const [segment, expectedLabel] of [
-  ['Most followed', 'Iron Orchard, number 1, Followers on MangaUpdates 900'],
-  ['Top rated', 'Salt and Silk, number 1, Rating on MangaUpdates 4.5'],
-  ['Finished', 'Last Lantern, number 1, Followers on MangaUpdates 500'],
+  ['Most followed', '1, Iron Orchard, Action, 900, Followers on MangaUpdates'],
+  ['Top rated', '1, Salt and Silk, Romance, 4.5, Rating on MangaUpdates'],
+  ['Finished', '1, Last Lantern, Action, 500, Followers on MangaUpdates'],
 ]) {
-  test(`${segment} leads with its best series and says whose figure it shows`, async ({ openApp, stack }) => {
+  test(`${segment} leads with its best series and says whose figure it shows`, async ({
+    openApp,
+    stack,
+  }) => {
     await insertSeries(stack, SEEDS);
     const page = await openApp({ path: '/explore' });
 
@@ -111,14 +120,22 @@ test.describe('For You', () => {
     return page;
   }
 
-  test('falls back to Top rated with fewer than three ratings', async ({ openApp, createAccount, stack }) => {
+  test('falls back to Top rated with fewer than three ratings', async ({
+    openApp,
+    createAccount,
+    stack,
+  }) => {
     const page = await openForYou({ openApp, createAccount, stack }, [5, 4]);
 
     await expect(page.getByText('Rate 1 more series to get your own picks')).toBeVisible();
     await expect(getRankedSeries(page, 'Salt and Silk', 1)).toBeVisible();
   });
 
-  test('suggests unowned series of liked genres and says why', async ({ openApp, createAccount, stack }) => {
+  test('suggests unowned series of liked genres and says why', async ({
+    openApp,
+    createAccount,
+    stack,
+  }) => {
     const page = await openForYou({ openApp, createAccount, stack }, [4, 5, 3]);
 
     await expect(page.getByRole('button', { name: 'Because you rated Duel B 5' })).toContainText([
@@ -128,7 +145,11 @@ test.describe('For You', () => {
     await expect(page.getByText('Salt and Silk')).toBeHidden();
   });
 
-  test('keeps a suggestion in place once it is added', async ({ openApp, createAccount, stack }) => {
+  test('keeps a suggestion in place once it is added', async ({
+    openApp,
+    createAccount,
+    stack,
+  }) => {
     const page = await openForYou({ openApp, createAccount, stack }, [4, 5, 3]);
     const suggestions = page.getByRole('button', { name: 'Because you rated' });
     await expect(suggestions).toHaveCount(2);

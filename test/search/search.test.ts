@@ -25,6 +25,8 @@ const SEEDS = [
   { title: 'Paper Moon', sourceFollowers: 800, sourceRating: 6 },
   { title: '100% "Pure" Under_Score' },
   { title: 'Cafe\u0301 😀 Oﬃce Hours' },
+  { title: 'The Glass', sourceFollowers: 1 },
+  { title: 'White Glasses' },
   { title: 'Bloom', sourceFollowers: 9_000 },
   { title: 'Bloom+', sourceFollowers: 10 },
   // More names than a database reads for one query; the last is the most followed.
@@ -116,6 +118,10 @@ describe.each([
 
   test('puts a whole name before a more followed prefix match', async () => {
     expect(await searchTitles('moonwell')).toEqual(['Moonwell', 'Moonwell Academy']);
+  });
+
+  test('puts a whole name with a typo before a match that begins inside a word', async () => {
+    expect(await searchTitles('te glass')).toEqual(['The Glass', 'White Glasses']);
   });
 
   test('tells apart names that differ only in punctuation', async () => {

@@ -1,6 +1,12 @@
 import { listCandidateFilters, type CandidateFilter } from './candidate-filters.ts';
 import { convertKeyRanges } from './highlight.ts';
-import { matchApproximately, matchLiterally, type NameMatch, type TextRange } from './match.ts';
+import {
+  MATCH_TIERS,
+  matchApproximately,
+  matchLiterally,
+  type NameMatch,
+  type TextRange,
+} from './match.ts';
 import { isQueryLongEnough, parseSearchText, type SearchText } from './search-text.ts';
 
 const MAX_RESULT_COUNT = 20;
@@ -53,15 +59,18 @@ async function findMatches(
   { findCandidates }: SearchSource<unknown>,
   query: SearchText,
 ): Promise<MatchedCandidate[]> {
+  const matches: MatchedCandidate[] = [];
   for (const filter of listCandidateFilters(query)) {
-    const matchName = filter.kind === 'literal' ? matchLiterally : matchApproximately;
-    const matches = (await findCandidates(filter)).flatMap((candidate) => {
+    const isLiteral = filter.kind === 'literal';
+    const matchName = isLiteral ? matchLiterally : matchApproximately;
+    for (const candidate of await findCandidates(filter)) {
       const match = matchName(query, parseSearchText(candidate.name));
-      return match ? [{ ...candidate, ...match }] : [];
-    });
-    if (matches.length > 0) return matches;
+      if (match) matches.push({ ...candidate, ...match });
+    }
+    // A whole name with a typo outranks the weakest literal matches, so those do not end the search.
+    if (matches.some(({ tier }) => !isLiteral || tier < MATCH_TIERS.wholeNameWithTypo)) break;
   }
-  return [];
+  return matches;
 }
 
 /** The series of `source` that best match `queryText`. A query that is too short matches none. */

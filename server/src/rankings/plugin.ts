@@ -6,23 +6,13 @@ import {
 } from '@tracker/core/api/rankings';
 import { z } from 'zod';
 import { serializeSeries } from '../catalogue/serialize-series.ts';
+import { isCatalogueFilling } from '../catalogue/sync/status.ts';
 import type { FeaturePlugin } from '../context.ts';
-import type { Database } from '../database/connection.ts';
 import { listGenres } from './list-genres.ts';
 import { readRankingPage } from './read-ranking.ts';
 import { refreshReaderFigures } from './refresh-reader-figures.ts';
 
 const FIGURES_JOB = { name: 'refresh-reader-figures', cron: '30 1 * * *' };
-
-async function isCatalogueFilling(db: Database): Promise<boolean> {
-  const fill = await db
-    .selectFrom('catalogueSyncs')
-    .select('id')
-    .where('kind', '=', 'fill')
-    .where('finishedAt', 'is', null)
-    .executeTakeFirst();
-  return fill !== undefined;
-}
 
 export const rankingsPlugin: FeaturePlugin = async (app, { context }) => {
   const { db, jobs, config } = context;

@@ -1,6 +1,13 @@
+import { getSeriesTitle, type Series } from '@tracker/core/catalogue/series';
 import { suggestSeries, type SeriesFigures, type TasteEntry } from '@tracker/core/explore/for-you';
 import type { SqlDatabase } from '../../platform/sql-database.ts';
 import type { Catalogue } from '../catalogue/catalogue.ts';
+
+export interface Suggestion {
+  series: Series;
+  /** The library entry that explains it. */
+  reason?: { title: string; rating: number | null };
+}
 
 /** Every rated series and those of `ownedIds`. One JSON value is read faster than many rows. */
 async function readSeriesFigures(database: SqlDatabase, ownedIds: readonly string[]) {
@@ -26,12 +33,21 @@ export async function computeSuggestions(
   const { seriesIds, findReason } = suggestSeries(entries, figures);
   return {
     totalCount: seriesIds.length,
-    /** The suggestions from `startIndex` up to `endIndex`, each with the entry that explains it. */
+    /** The suggestions from `startIndex` up to, but not including, `endIndex`. */
     async readRange(startIndex: number, endIndex: number) {
       const ids = seriesIds.slice(startIndex, endIndex);
-      return (await catalogue.readSeries(ids))
-        .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
-        .map((series) => ({ series, reason: findReason(series.genres) }));
+      const seriesList = await catalogue.readSeries(ids);
+      seriesList.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+      const likedEntries = seriesList.map(({ genres }) => findReason(genres));
+      const likedSeries = await catalogue.readSeries(
+        likedEntries.flatMap((entry) => entry?.id ?? []),
+      );
+      const titlesById = new Map(likedSeries.map((series) => [series.id, getSeriesTitle(series)]));
+      return seriesList.map((series, index): Suggestion => {
+        const entry = likedEntries[index];
+        const title = entry && titlesById.get(entry.id);
+        return { series, reason: title ? { title, rating: entry.rating } : undefined };
+      });
     },
   };
 }

@@ -21,7 +21,8 @@ export function FeaturedSeriesCard({ item, figure }: ExploreItemProps) {
   const { formatGenre } = useFormatters();
   const { series, rank, reason } = item;
   const { openSeries } = useSeriesActions(series);
-  const { title, figureText, accessibleLabel } = useItemTexts({ item, figure });
+  const caption = reason ?? series.genres.slice(0, MAX_GENRE_COUNT).map(formatGenre).join(' · ');
+  const { title, figureText, accessibleLabel } = useItemTexts({ item, figure }, caption);
   const cover = { ...series, title };
   return (
     <View style={styles.container}>
@@ -35,7 +36,7 @@ export function FeaturedSeriesCard({ item, figure }: ExploreItemProps) {
             preserveAspectRatio="none"
             style={StyleSheet.absoluteFill}
           >
-            <Polygon points="0,0 73.5,0 59.5,100 0,100" fill={colors.accent} />
+            <Polygon points="70,0 73.5,0 59.5,100 56,100" fill={colors.accent} />
             <Polygon points="-1,-1 72,-1 58,101 -1,101" fill={colors.surface} />
           </Svg>
         </View>
@@ -49,12 +50,12 @@ export function FeaturedSeriesCard({ item, figure }: ExploreItemProps) {
             {title}
           </Text>
           <Text variant="caption" color="textMuted">
-            {reason ?? series.genres.slice(0, MAX_GENRE_COUNT).map(formatGenre).join(' · ')}
+            {caption}
           </Text>
           {figureText && <FigureLabel figure={figure} text={figureText} />}
         </View>
         <View style={styles.coverFrame}>
-          <Cover series={cover} />
+          <Cover series={cover} style={styles.cover} />
         </View>
       </Touchable>
       <AddSeriesButton series={series} style={styles.addButton} />
@@ -86,5 +87,6 @@ const useStyles = createStyles((colors) => ({
     boxShadow: `0 8px 20px ${colors.scrim}`,
     transform: [{ rotate: '4deg' }],
   },
+  cover: { backgroundColor: colors.scrim },
   addButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
 }));

@@ -1,11 +1,10 @@
-import { getSeriesTitle } from '@tracker/core/catalogue/series';
 import { countMissingRatings, type TasteEntry } from '@tracker/core/explore/for-you';
 import { listEntries } from '@tracker/core/library/selectors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { useFocusedLibraryState } from '../../data/hooks/use-library.ts';
-import { useSeriesMap } from '../../data/hooks/use-series.ts';
+import type { Suggestion } from '../../data/search/suggestions.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -28,15 +27,13 @@ function SuggestionList({ entries }: { entries: readonly TasteEntry[] }) {
   const { formatNumber } = useFormatters();
   const { isComplete } = useCatalogueStatus();
   const { items, hasFailed, loadNextPage, recomputeSuggestions } = useSuggestions(entries);
-  const seriesById = useSeriesMap(items?.flatMap(({ reason }) => reason?.id ?? []) ?? []);
 
-  function describeReason(entry: TasteEntry | undefined): string | undefined {
-    const series = entry && seriesById.get(entry.id);
-    if (!series) return undefined;
-    const title = getSeriesTitle(series);
-    return entry.rating === null
+  function describeReason({ reason }: Suggestion): string | undefined {
+    if (!reason) return undefined;
+    const { title, rating } = reason;
+    return rating === null
       ? t('explore.forYou.becauseOwned', { title })
-      : t('explore.forYou.becauseRated', { title, rating: formatNumber(entry.rating) });
+      : t('explore.forYou.becauseRated', { title, rating: formatNumber(rating) });
   }
 
   if (hasFailed) {
@@ -56,7 +53,7 @@ function SuggestionList({ entries }: { entries: readonly TasteEntry[] }) {
   }
   return (
     <SeriesGrid
-      items={items.map(({ series, reason }) => ({ series, reason: describeReason(reason) }))}
+      items={items.map((item) => ({ series: item.series, reason: describeReason(item) }))}
       figure="rating"
       onEndReached={loadNextPage}
     />

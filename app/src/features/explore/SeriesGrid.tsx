@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { getCombinedOrigin, type Figure } from '@tracker/core/explore/figures';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COVER_ASPECT_RATIO } from '../../ui/Cover.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { CONTENT_WIDTH, RADIUS, SPACING, useIsWideLayout } from '../../ui/theme.ts';
+import { RADIUS, SPACING, useIsWideLayout } from '../../ui/theme.ts';
+import { useTabColumnCount } from '../../ui/use-tab-column-count.ts';
 import type { ExploreItem } from './explore-item.ts';
 import { FeaturedSeriesCard } from './FeaturedSeriesCard.tsx';
 import { SeriesTile } from './SeriesTile.tsx';
@@ -14,7 +15,7 @@ import { SeriesTile } from './SeriesTile.tsx';
 const GAP = SPACING.md;
 const EDGE_PADDING = SPACING.lg - GAP / 2;
 /** Including the gap. */
-const MIN_COLUMN_WIDTH = { compact: 112, regular: 150, featured: 320 };
+const MIN_COLUMN_WIDTH = { compact: 108, regular: 150, featured: 320 };
 const MIN_COLUMN_COUNT = 2;
 
 interface SeriesGridProps {
@@ -29,16 +30,15 @@ interface SeriesGridProps {
 export function SeriesGrid({ items, figure, onEndReached, notice, footer }: SeriesGridProps) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(Math.min(windowWidth, CONTENT_WIDTH.wide));
-  const countColumns = (minWidth: number) =>
-    Math.floor((width - 2 * EDGE_PADDING) / (minWidth * Math.max(fontScale, 1)));
-
+  const widthScale = Math.max(useWindowDimensions().fontScale, 1);
   // A suggestion needs the width for its reason.
   const isRanking = items[0]?.rank !== undefined;
   const tileSize = isRanking && !isWide ? 'compact' : 'regular';
-  const columnCount = Math.max(countColumns(MIN_COLUMN_WIDTH[tileSize]), MIN_COLUMN_COUNT);
-  const featuredCount = Math.max(countColumns(MIN_COLUMN_WIDTH.featured), 1);
+  const columnCount = Math.max(
+    useTabColumnCount(MIN_COLUMN_WIDTH[tileSize] * widthScale),
+    MIN_COLUMN_COUNT,
+  );
+  const featuredCount = useTabColumnCount(MIN_COLUMN_WIDTH.featured * widthScale);
   const origin = getCombinedOrigin(
     items.map(({ series }) => series),
     figure,
@@ -48,7 +48,7 @@ export function SeriesGrid({ items, figure, onEndReached, notice, footer }: Seri
     <View style={styles.header}>
       {notice}
       <Text variant="caption" color="textMuted">
-        {t(`explore.origin.${figure}.${origin}`)}
+        {t(`series.about.${figure}.${origin}`)}
       </Text>
       <View style={styles.row}>
         {items.slice(0, featuredCount).map((item) => (
@@ -58,28 +58,22 @@ export function SeriesGrid({ items, figure, onEndReached, notice, footer }: Seri
     </View>
   );
   return (
-    <View
-      style={styles.container}
-      // A hidden screen has no width; keeping the last one keeps its scroll position.
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
-      <FlashList
-        data={items.slice(featuredCount)}
-        numColumns={columnCount}
-        keyExtractor={({ series }) => series.id}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <SeriesTile item={item} figure={figure} />
-          </View>
-        )}
-        ListHeaderComponent={header}
-        ListFooterComponent={<View style={styles.cell}>{footer}</View>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={1}
-        contentContainerStyle={styles.content}
-      />
-    </View>
+    <FlashList
+      data={items.slice(featuredCount)}
+      numColumns={columnCount}
+      keyExtractor={({ series }) => series.id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <SeriesTile item={item} figure={figure} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={<View style={styles.cell}>{footer}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
@@ -100,7 +94,6 @@ export function SeriesGridSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   content: { paddingHorizontal: EDGE_PADDING },
   header: {
     gap: GAP,

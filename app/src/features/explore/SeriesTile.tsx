@@ -14,7 +14,7 @@ export function SeriesTile({ item, figure }: ExploreItemProps) {
   const styles = useStyles();
   const { series, rank, reason } = item;
   const { openSeries } = useSeriesActions(series);
-  const { title, figureText, accessibleLabel } = useItemTexts({ item, figure });
+  const { title, figureText, accessibleLabel } = useItemTexts({ item, figure }, reason);
   return (
     <View>
       <Touchable label={accessibleLabel} onPress={openSeries} style={styles.tile}>
@@ -29,12 +29,12 @@ export function SeriesTile({ item, figure }: ExploreItemProps) {
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
-        {figureText && <FigureLabel figure={figure} text={figureText} />}
         {reason && (
           <Text variant="caption" color="textMuted">
             {reason}
           </Text>
         )}
+        {figureText && <FigureLabel figure={figure} text={figureText} />}
       </Touchable>
       <AddSeriesButton series={series} style={styles.addButton} />
     </View>

@@ -43,10 +43,11 @@ export function SearchResultRow({ result, onPress, children }: SearchResultRowPr
     series.year,
     series.latestChapter && t('common.chapterCount', { count: Math.floor(series.latestChapter) }),
   ];
+  const factsText = facts.filter(Boolean).join(' · ');
   return (
     <View style={styles.row}>
       <Touchable
-        label={isAliasMatch ? t('search.aliasResult', { title, alias: matched }) : title}
+        label={[title, isAliasMatch && matched, factsText].filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.result}
       >
@@ -61,7 +62,7 @@ export function SearchResultRow({ result, onPress, children }: SearchResultRowPr
             </Text>
           )}
           <Text variant="caption" color="textMuted">
-            {facts.filter(Boolean).join(' · ')}
+            {factsText}
           </Text>
         </View>
       </Touchable>

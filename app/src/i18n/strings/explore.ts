@@ -10,19 +10,6 @@ export const explore = defineStrings({
       'by-genre': 'By genre',
       'for-you': 'For You',
     },
-    rank: 'number {{rank}}',
-    origin: {
-      followers: {
-        source: 'Followers on MangaUpdates',
-        readers: 'Followers in this app',
-        blended: 'Followers on MangaUpdates and in this app',
-      },
-      rating: {
-        source: 'Rating on MangaUpdates',
-        readers: 'Rating in this app',
-        blended: 'Rating on MangaUpdates and in this app',
-      },
-    },
     pickGenre: 'Choose a genre',
     changeGenre: 'Genre: {{genre}}',
     loadMore: 'Load more',
@@ -53,19 +40,6 @@ export const explore = defineStrings({
       finished: 'Terminées',
       'by-genre': 'Par genre',
       'for-you': 'Pour vous',
-    },
-    rank: 'numéro {{rank}}',
-    origin: {
-      followers: {
-        source: 'Abonnés sur MangaUpdates',
-        readers: 'Abonnés dans l’application',
-        blended: 'Abonnés sur MangaUpdates et dans l’application',
-      },
-      rating: {
-        source: 'Note sur MangaUpdates',
-        readers: 'Note dans l’application',
-        blended: 'Note sur MangaUpdates et dans l’application',
-      },
     },
     pickGenre: 'Choisir un genre',
     changeGenre: 'Genre : {{genre}}',

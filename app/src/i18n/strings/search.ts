@@ -8,7 +8,6 @@ export const search = defineStrings({
       message:
         'Type two letters or more: the English title, the original one, or just the initials. Typos are fine.',
     },
-    aliasResult: '{{title}}, also known as {{alias}}',
     limited: {
       title: 'Limited results',
       message: 'We can’t reach the server, so these come from the catalogue on this device.',
@@ -27,7 +26,6 @@ export const search = defineStrings({
       message:
         'Saisissez au moins deux lettres : titre français, anglais, original, ou simples initiales. Les fautes de frappe sont permises.',
     },
-    aliasResult: '{{title}}, aussi connue sous le titre {{alias}}',
     limited: {
       title: 'Résultats limités',
       message: 'Le serveur est injoignable : ils proviennent du catalogue de cet appareil.',

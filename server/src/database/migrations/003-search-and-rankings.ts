@@ -32,9 +32,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       terms tsvector not null,
       primary key (series_id, name_index)
     );
-    create index on series_names using hash (key);
+    create index series_names_by_key on series_names using hash (key);
     -- With fastupdate, every search would scan the list of pending entries.
-    create index on series_names using gin (terms) with (fastupdate = off);
+    create index series_names_by_term on series_names using gin (terms) with (fastupdate = off);
 
     -- A function can pin its plan: planning would take longer than the query, and statistics
     -- are stale while the catalogue fills.
