@@ -97,5 +97,11 @@ export async function createMangaUpdatesStandIn({
     setInterceptor(nextInterceptor: Interceptor | null): void {
       interceptor = nextInterceptor;
     },
+
+    /** Removes every series and the interceptor. */
+    resetSource(): void {
+      linesById.clear();
+      interceptor = null;
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { truncateText } from '@tracker/core/text';
+import { sanitizeText, truncateText } from '@tracker/core/text';
 import sharp from 'sharp';
 import { createRandom } from '../random.ts';
 import { COVER_STYLES } from './styles.ts';
@@ -10,6 +10,8 @@ const SEED = 16_461;
 const MAX_TITLE_LENGTH = 130;
 const SCRIM_TOP = 580;
 const DISAMBIGUATION_SUFFIX = /(?<=\S) \([^()]*\)$/;
+// Pango fails on text that draws nothing.
+const VISIBLE_CHARACTER = /[\p{L}\p{N}\p{P}\p{S}]/u;
 
 interface CoverSubject {
   title: string;
@@ -28,15 +30,18 @@ export async function renderCover({ title, genres = [], authors = [] }: CoverSub
   const typeface = random.pickItem(style.typefaces);
   const drawScene = random.pickItem(style.scenes);
   const sceneTransform = random.getBoolean() ? `matrix(-1 0 0 1 ${WIDTH} 0)` : 'scale(1)';
-  const printedTitle = truncateText(title.replace(DISAMBIGUATION_SUFFIX, ''), MAX_TITLE_LENGTH);
+  const printedTitle = truncateText(
+    sanitizeText(title).replace(DISAMBIGUATION_SUFFIX, ''),
+    MAX_TITLE_LENGTH,
+  );
 
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
     <defs>${defineGradients(palette)}</defs>
     ${fillPath(traceRectangle(0, 0, WIDTH, HEIGHT), 'url(#sky)')}
     <g transform="${sceneTransform}">${drawScene({ random, palette }).join('')}</g>
     ${fillPath(traceRectangle(0, SCRIM_TOP, WIDTH, HEIGHT - SCRIM_TOP), 'url(#scrim)')}
-    ${printedTitle.trim() ? await drawTitle(printedTitle, typeface) : ''}
-    ${authors.length > 0 ? await drawCredit(authors) : ''}
+    ${VISIBLE_CHARACTER.test(printedTitle) ? await drawTitle(printedTitle, typeface) : ''}
+    ${VISIBLE_CHARACTER.test(authors[0] ?? '') ? await drawCredit(authors) : ''}
   </svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 92, chromaSubsampling: '4:4:4' }).toBuffer();
 }
