@@ -57,7 +57,11 @@ export function createStandInPurchaseStore(standInUrl: string): PurchaseStore {
       return (await fetchAccount()).unfinishedTransactions.map(createTransaction);
     },
 
-    restorePurchases: async () => (await fetchAccount()).signedEntitlements,
+    listEntitlements: async () => (await fetchAccount()).signedEntitlements,
+
+    async refreshEntitlements() {
+      await fetchAccount();
+    },
 
     subscribeToTransactions(listener) {
       listeners.add(listener);

@@ -1,18 +1,19 @@
 import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
-import type {
-  PurchaseResult,
-  PurchaseStore,
-  StoreProduct,
-  StoreTransaction,
-} from './purchase-store.ts';
+import type { PurchaseStore, StoreProduct, StoreTransaction } from './purchase-store.ts';
 
 const DAYS_PER_PERIOD = { day: 1, week: 7, month: 30, year: 365 };
 
-function createTransaction(purchase: Iap.Purchase): StoreTransaction | null {
-  if (!purchase.purchaseToken) return null;
+interface PurchaseRequest {
+  sku: string;
+  resolve: (purchase: Iap.Purchase) => void;
+  reject: (error: unknown) => void;
+}
+
+function createTransaction(purchase: Iap.Purchase): StoreTransaction {
   return {
-    signedTransaction: purchase.purchaseToken,
+    // On iOS the token is the JWS. The server refuses an empty one, which then stays unfinished.
+    signedTransaction: purchase.purchaseToken ?? '',
     finishTransaction: () => Iap.finishTransaction({ purchase, isConsumable: false }),
   };
 }
@@ -21,9 +22,8 @@ async function readTrialDayCount(product: Iap.ProductSubscriptionIOS): Promise<n
   const groupId = product.subscriptionGroupIdIOS;
   if (product.introductoryPricePaymentModeIOS !== 'free-trial' || !groupId) return null;
   if (!(await Iap.isEligibleForIntroOfferIOS(groupId))) return null;
-  const offer = product.subscriptionOffers?.find(({ type }) => type === 'introductory');
-  if (!offer?.period || offer.period.unit === 'unknown') return null;
-  return DAYS_PER_PERIOD[offer.period.unit] * offer.period.value * (offer.periodCount ?? 1);
+  const period = product.subscriptionOffers?.find(({ type }) => type === 'introductory')?.period;
+  return period && period.unit !== 'unknown' ? DAYS_PER_PERIOD[period.unit] * period.value : null;
 }
 
 async function createProduct(product: Iap.ProductSubscriptionIOS): Promise<StoreProduct> {
@@ -31,41 +31,45 @@ async function createProduct(product: Iap.ProductSubscriptionIOS): Promise<Store
   return { id, displayPrice, price, trialDayCount: await readTrialDayCount(product) };
 }
 
-async function buySubscription(sku: string, appAccountToken: string): Promise<PurchaseResult> {
-  try {
-    const result = await Iap.requestPurchase({
-      type: 'subs',
-      request: { apple: { sku, appAccountToken } },
-    });
-    const [purchase] = [result].flat();
-    const transaction = purchase && createTransaction(purchase);
-    if (!transaction) throw new Error(`requestPurchase returned no signed transaction for ${sku}`);
-    return { outcome: 'purchased', transaction };
-  } catch (error) {
-    const { code } = error as { code?: Iap.ErrorCode };
-    if (code === Iap.ErrorCode.UserCancelled) return { outcome: 'cancelled' };
-    if (code === Iap.ErrorCode.DeferredPayment) return { outcome: 'deferred' };
-    throw error;
-  }
-}
-
 /** StoreKit through expo-iap. The connection opens on first use and lasts as long as the app. */
 export function createExpoPurchaseStore(): PurchaseStore {
   const listeners = new Set<(transaction: StoreTransaction) => void>();
-  let updateSubscription: { remove: () => void } | undefined;
+  const handledPurchaseIds = new Set<string>();
+  let activeRequest: PurchaseRequest | undefined;
   let connection: Promise<void> | undefined;
-  let isPurchasing = false;
 
-  function emitTransaction(purchase: Iap.Purchase): void {
-    // expo-iap both emits and returns the result of requestPurchase.
-    const transaction = isPurchasing ? null : createTransaction(purchase);
-    if (transaction) listeners.forEach((listener) => listener(transaction));
+  /** expo-iap both emits and returns the result of a request; the first to arrive counts. */
+  function handlePurchase(purchase: Iap.Purchase): void {
+    if (activeRequest?.sku === purchase.productId) {
+      activeRequest.resolve(purchase);
+    } else if (!handledPurchaseIds.has(purchase.id)) {
+      listeners.forEach((listener) => listener(createTransaction(purchase)));
+    }
+  }
+
+  function waitForPurchase(sku: string, appAccountToken: string): Promise<Iap.Purchase> {
+    return new Promise((resolve, reject) => {
+      activeRequest = { sku, resolve, reject };
+      const request = { apple: { sku, appAccountToken } };
+      Iap.requestPurchase({ type: 'subs', request }).then((result) => {
+        const [purchase] = [result].flat();
+        if (purchase) resolve(purchase);
+      }, reject);
+    });
   }
 
   async function openConnection(): Promise<void> {
     // Added first, because initConnection may already emit.
-    updateSubscription ??= Iap.purchaseUpdatedListener(emitTransaction);
-    if (!(await Iap.initConnection())) throw new Error('initConnection returned false');
+    const eventSubscriptions = [
+      Iap.purchaseUpdatedListener(handlePurchase),
+      Iap.purchaseErrorListener((error) => activeRequest?.reject(error)),
+    ];
+    try {
+      if (!(await Iap.initConnection())) throw new Error('initConnection returned false');
+    } catch (error) {
+      for (const subscription of eventSubscriptions) subscription.remove();
+      throw error;
+    }
   }
 
   function ensureConnection(): Promise<void> {
@@ -87,26 +91,35 @@ export function createExpoPurchaseStore(): PurchaseStore {
 
     async requestPurchase(productId, appAccountToken) {
       await ensureConnection();
-      isPurchasing = true;
       try {
-        return await buySubscription(productId, appAccountToken);
+        const purchase = await waitForPurchase(productId, appAccountToken);
+        handledPurchaseIds.add(purchase.id);
+        return { outcome: 'purchased', transaction: createTransaction(purchase) };
+      } catch (error) {
+        const { code } = error as { code?: Iap.ErrorCode };
+        if (code === Iap.ErrorCode.UserCancelled) return { outcome: 'cancelled' };
+        if (code === Iap.ErrorCode.DeferredPayment) return { outcome: 'deferred' };
+        throw error;
       } finally {
-        isPurchasing = false;
+        activeRequest = undefined;
       }
     },
 
     async listUnfinishedTransactions() {
       await ensureConnection();
-      const purchases = await Iap.getPendingTransactionsIOS();
-      return purchases.flatMap((purchase) => createTransaction(purchase) ?? []);
+      return (await Iap.getPendingTransactionsIOS()).map(createTransaction);
     },
 
-    async restorePurchases(productIds) {
+    async listEntitlements(productIds) {
       await ensureConnection();
-      await Iap.restorePurchases();
       // getAvailablePurchases would omit a subscription that is in its grace period.
       const subscriptions = await Iap.getActiveSubscriptions(productIds);
       return subscriptions.flatMap(({ purchaseToken }) => purchaseToken ?? []);
+    },
+
+    async refreshEntitlements() {
+      await ensureConnection();
+      await Iap.restorePurchases();
     },
 
     subscribeToTransactions(listener) {

@@ -25,8 +25,10 @@ export interface PurchaseStore {
   /** `appAccountToken` must be a UUID. */
   requestPurchase: (productId: string, appAccountToken: string) => Promise<PurchaseResult>;
   listUnfinishedTransactions: () => Promise<StoreTransaction[]>;
-  /** The signed transactions of the current entitlements. It may prompt, so call it on a tap. */
-  restorePurchases: (productIds: string[]) => Promise<string[]>;
+  /** The signed transactions of the active subscriptions, those in a grace period included. */
+  listEntitlements: (productIds: string[]) => Promise<string[]>;
+  /** It may prompt for a password, so call it only on a tap. */
+  refreshEntitlements: () => Promise<void>;
   /** Transactions that arrive outside `requestPurchase`. Returns a function that unsubscribes. */
   subscribeToTransactions: (listener: (transaction: StoreTransaction) => void) => () => void;
   showManageSubscriptions: () => Promise<void>;

@@ -1,5 +1,5 @@
 import { createListItemId, parseListItemId } from '../library/list-item-id.ts';
-import { resolveSeriesId } from '../library/selectors.ts';
+import { listLinkedSeriesIds, resolveSeriesId } from '../library/selectors.ts';
 import type { LibraryState } from '../library/state.ts';
 import { mergeRecords } from '../sync/merge.ts';
 import type { List, ListItem } from '../sync/records.ts';
@@ -12,7 +12,7 @@ function findActiveItem(
   listId: string,
   seriesId: string,
 ): ListItem | null {
-  const linkedItems = [seriesId, ...(membership.redirectSources.get(seriesId) ?? [])].flatMap(
+  const linkedItems = listLinkedSeriesIds(membership, seriesId).flatMap(
     (linkedId) => membership.listItems.get(createListItemId(listId, linkedId)) ?? [],
   );
   if (linkedItems.length === 0) return null;

@@ -15,17 +15,17 @@ const ALLOWED_TERMS = new Set(
 );
 /** Patterns see the text with most doubled letters collapsed: "conard" matches "connard". */
 const ADDITIONAL_PATTERNS = [
-  ...['asshole', 'faggot', 'retarded'],
+  ...['asshole', 'faggot', 'fuckin', 'retarded'],
   ...['bamboula', 'bougnoul', 'conard', 'conasse', 'encul', 'gouine', 'negre', 'negresse'],
   ...['nique ta mere', 'pede', 'pute', 'salope', 'tarlouze', 'youpin'],
 ];
-/** Words that are a complete match of a term: "kung fu", "fromage râpé", "tit for tat". */
-const HARMLESS_WORD = /^(f[uūúǔù]+|râp.*|bestiale?s?|tit)$/i;
+/** Words that are a complete match of a term: "kung fu", "fromage râpé", a chapter number. */
+const HARMLESS_WORD = /^(f[uūúǔù]+|râp.*|bestiale?s?|b[ií]ch|tit|\P{L}+)$/i;
 
 // Obscenity matches inside words, which flags romanized Korean and Japanese ("Sanyanggae",
 // "Fukushuu"). A match counts only when the rest of its word is one of these affixes.
 const WORD_PREFIX = /^(mother|bull|dumb)?$/i;
-const WORD_SUFFIX = /^(e|e?d|e?r|ée?|in|i?n?g|t?y|ies|ity|o|ography|head|face|sucker)?s?$/i;
+const WORD_SUFFIX = /^(e|e?d|e?r|ée?|i?n?g|t?y|ies|ity|o|ography|head|face|sucker)?s?$/i;
 const MAX_AFFIX_LENGTH = 12;
 
 function createMatcher(): RegExpMatcher {
@@ -35,6 +35,7 @@ function createMatcher(): RegExpMatcher {
   for (const source of ADDITIONAL_PATTERNS) {
     dataset.addPhrase((phrase) => phrase.addPattern(parseRawPattern(source)));
   }
+  dataset.addPhrase((phrase) => phrase.addWhitelistedTerm('moby dick'));
   return new RegExpMatcher({ ...dataset.build(), ...englishRecommendedTransformers });
 }
 

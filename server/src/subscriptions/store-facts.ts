@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import { refreshProExpiry } from './entitlement.ts';
 import type { SignedFacts } from './signed-facts.ts';
@@ -10,6 +11,9 @@ interface OwnerClaim {
 
 /** Returns the ids that exist. Users are locked before subscriptions, as an account merge does. */
 async function lockAffectedUsers(db: Database, facts: SignedFacts, claim: OwnerClaim) {
+  // Without it, the owner could change between this read and the locks, and cause a deadlock.
+  const lockName = `subscription ${facts.originalTransactionId}`;
+  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(db);
   const subscription = await db
     .selectFrom('subscriptions')
     .select('userId')

@@ -1,3 +1,4 @@
+import type { LibraryAction } from '@tracker/core/library/edit';
 import { TEXT_LIMITS } from '@tracker/core/limits';
 import { createList, updateListDetails } from '@tracker/core/lists/actions';
 import {
@@ -8,18 +9,18 @@ import {
 import type { List } from '@tracker/core/sync/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLibraryAction, type ActionOutcome } from '../../data/hooks/use-library-action.ts';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
-import { Button } from '../../ui/Button.tsx';
+import { useSheetAction } from '../../data/hooks/use-sheet-action.ts';
 import { FormSheet } from '../../ui/FormSheet.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { SaveFooter } from '../../ui/SaveFooter.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 
 interface ListFormSheetProps {
   title: string;
   submitLabel: string;
   initialDetails: ListDetails;
-  onSubmit: (details: ListDetails) => Promise<ActionOutcome>;
+  createAction: (details: ListDetails) => LibraryAction;
+  onCommit?: () => void;
   onClose: () => void;
 }
 
@@ -27,21 +28,21 @@ function ListFormSheet({
   title,
   submitLabel,
   initialDetails,
-  onSubmit,
+  createAction,
+  onCommit,
   onClose,
 }: ListFormSheetProps) {
   const { t } = useTranslation();
   const [name, setName] = useState(initialDetails.name);
   const [description, setDescription] = useState(initialDetails.description);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { submitAction, saveError } = useSheetAction(onClose);
   const { details, errors } = parseListDetails({ name, description });
 
-  async function submitForm(): Promise<void> {
+  function submitForm(): void {
     setWasSubmitted(true);
     if (errors.name || errors.description) return;
-    if ((await onSubmit(details)) === 'failed') setHasSaveFailed(true);
-    else onClose();
+    void submitAction(createAction(details), { onCommit });
   }
 
   const nameErrors = {
@@ -53,14 +54,14 @@ function ListFormSheet({
       title={title}
       hasUnsavedInput={name !== initialDetails.name || description !== initialDetails.description}
       onClose={onClose}
-      footer={<Button label={submitLabel} onPress={() => void submitForm()} />}
+      footer={<SaveFooter saveLabel={submitLabel} error={saveError} onSave={submitForm} />}
     >
       <TextField
         label={t('lists.form.name')}
         placeholder={t('lists.form.namePlaceholder')}
         value={name}
         onChangeText={setName}
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
         maxCharacters={TEXT_LIMITS.listName}
         error={errors.name && nameErrors[errors.name]}
         enterKeyHint="done"
@@ -75,11 +76,6 @@ function ListFormSheet({
         error={errors.description && t('common.tooLong', { max: TEXT_LIMITS.listDescription })}
         multiline
       />
-      {hasSaveFailed && (
-        <Text variant="caption" color="danger" role="alert">
-          {t('common.saveFailed')}
-        </Text>
-      )}
     </FormSheet>
   );
 }
@@ -92,17 +88,14 @@ interface NewListSheetProps {
 
 export function NewListSheet({ seriesIds, onCreate, onClose }: NewListSheetProps) {
   const { t } = useTranslation();
-  const runAction = useLibraryAction();
-  // One id for the life of the sheet, so that a double tap creates one list.
   const [listId] = useState(useRuntime().services.createId);
   return (
     <ListFormSheet
       title={t('lists.newList')}
       submitLabel={t('lists.form.create')}
       initialDetails={{ name: '', description: '' }}
-      onSubmit={(details) =>
-        runAction(createList(listId, details, seriesIds), { onCommit: () => onCreate?.(listId) })
-      }
+      createAction={(details) => createList(listId, details, seriesIds)}
+      onCommit={() => onCreate?.(listId)}
       onClose={onClose}
     />
   );
@@ -110,15 +103,14 @@ export function NewListSheet({ seriesIds, onCreate, onClose }: NewListSheetProps
 
 export function EditListSheet({ list, onClose }: { list: List; onClose: () => void }) {
   const { t } = useTranslation();
-  const runAction = useLibraryAction();
   const [initialDetails] = useState<ListDetails>(list);
   return (
     <ListFormSheet
       title={t('lists.form.editTitle')}
       submitLabel={t('common.save')}
       initialDetails={initialDetails}
-      onSubmit={(details) =>
-        runAction(updateListDetails(list.id, pickChangedDetails(initialDetails, details)))
+      createAction={(details) =>
+        updateListDetails(list.id, pickChangedDetails(initialDetails, details))
       }
       onClose={onClose}
     />

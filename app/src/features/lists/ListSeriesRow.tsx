@@ -4,7 +4,6 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { useSeriesDisplay } from '../../data/hooks/use-series.ts';
 import { Cover } from '../../ui/Cover.tsx';
 import { createStyles } from '../../ui/create-styles.ts';
 import { Icon } from '../../ui/Icon.tsx';
@@ -12,6 +11,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useTitledSeries } from '../series/use-titled-series.ts';
 
 interface ListSeriesRowProps {
   seriesId: string;
@@ -24,8 +24,8 @@ export function ListSeriesRow({ seriesId, index, isReadOnly, onOpenOptions }: Li
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const series = useSeriesDisplay(seriesId);
-  const title = series.title || t('common.unknownSeries');
+  const series = useTitledSeries(seriesId);
+  const { title } = series;
   return (
     <View style={styles.row}>
       <Touchable

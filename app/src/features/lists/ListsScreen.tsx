@@ -10,8 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCachedRequest } from '../../data/hooks/use-cached-request.ts';
 import { usePlan } from '../../data/hooks/use-library.ts';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { Screen, ScreenScroll } from '../../ui/Screen.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollingEmptyState } from '../../ui/ScrollingEmptyState.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { CONTENT_WIDTH, SPACING } from '../../ui/theme.ts';
 import { ListCard } from './ListCard.tsx';
@@ -66,15 +66,13 @@ export function ListsScreen() {
       {hasLists ? (
         <ListGrid />
       ) : (
-        <ScreenScroll>
-          <EmptyState
-            icon={ListOrdered}
-            title={t('lists.empty.title')}
-            message={t('lists.empty.message')}
-          >
-            <Button {...newListProps} />
-          </EmptyState>
-        </ScreenScroll>
+        <ScrollingEmptyState
+          icon={ListOrdered}
+          title={t('lists.empty.title')}
+          message={t('lists.empty.message')}
+        >
+          <Button {...newListProps} />
+        </ScrollingEmptyState>
       )}
       {isCreating && (
         <NewListSheet

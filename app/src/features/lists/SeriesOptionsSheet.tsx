@@ -5,9 +5,9 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import ListX from 'lucide-react-native/icons/list-x';
 import { useTranslation } from 'react-i18next';
 import { useLibraryAction } from '../../data/hooks/use-library-action.ts';
-import { useSeriesDisplay } from '../../data/hooks/use-series.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { useTitledSeries } from '../series/use-titled-series.ts';
 
 interface SeriesOptionsSheetProps {
   listId: string;
@@ -24,7 +24,7 @@ export function SeriesOptionsSheet({
 }: SeriesOptionsSheetProps) {
   const { t } = useTranslation();
   const runAction = useLibraryAction();
-  const title = useSeriesDisplay(seriesId).title || t('common.unknownSeries');
+  const { title } = useTitledSeries(seriesId);
   const index = seriesIds.indexOf(seriesId);
   const moves = [
     { name: 'moveToTop', icon: ArrowUpToLine, toIndex: 0 },

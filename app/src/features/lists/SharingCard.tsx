@@ -6,7 +6,7 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, Share, View } from 'react-native';
+import { Platform, Share, View } from 'react-native';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
@@ -17,11 +17,13 @@ import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useOpenUrl } from '../../ui/use-open-url.ts';
 import type { ListSharingControls } from './use-list-sharing.ts';
 
 function LinkRow({ url }: { url: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const openUrl = useOpenUrl();
   // Android ignores `url`, and iOS shows a preview only for it.
   const shareContent = Platform.OS === 'ios' ? { url } : { message: url };
   return (
@@ -30,7 +32,7 @@ function LinkRow({ url }: { url: string }) {
         role="link"
         label={url}
         accessibilityHint={t('lists.sharing.open')}
-        onPress={() => void Linking.openURL(url)}
+        onPress={() => openUrl(url)}
         style={styles.link}
       >
         <Text variant="caption" numberOfLines={1} style={styles.url}>

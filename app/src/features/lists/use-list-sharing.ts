@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   listSharingSchema,
   sharedListIdsSchema,
@@ -20,20 +21,21 @@ export type ListSharingControls = ReturnType<typeof useListSharing>;
 export function useListSharing(listId: string) {
   const { t } = useTranslation();
   const { api, sync } = useRuntime();
+  const isFocused = useIsFocused();
   const request = { path: `/v1/lists/${listId}/share`, schema: listSharingSchema };
-  const { data, refetch } = useCachedRequest(request);
+  const { data, refetch } = useCachedRequest(request, { revalidateOnMount: false });
   const sharedLists = useCachedRequest(SHARED_LISTS_REQUEST);
   const [isBusy, setIsBusy] = useState(false);
 
   // The server's text filter sees an edit only once it is synced.
   const refetchSharing = useEffectEvent(() => void refetch());
-  useEffect(
-    () =>
-      sync.statusStore.subscribe(({ state }) => {
-        if (state === 'saved') refetchSharing();
-      }),
-    [sync],
-  );
+  useEffect(() => {
+    if (!isFocused) return;
+    refetchSharing();
+    return sync.statusStore.subscribe(({ state }) => {
+      if (state === 'saved') refetchSharing();
+    });
+  }, [sync, isFocused]);
 
   async function copyLink(url: string): Promise<void> {
     // Safari refuses a clipboard write that follows a network request.

@@ -1,6 +1,5 @@
 import { isListReadOnly } from '@tracker/core/library/plan-limits';
 import { listActiveLists } from '@tracker/core/library/selectors';
-import { EMPTY_LIBRARY } from '@tracker/core/library/state';
 import { canCreateList } from '@tracker/core/lists/list-limits';
 import { resolveListSeriesIds } from '@tracker/core/lists/list-series';
 import type { List } from '@tracker/core/sync/records';
@@ -30,7 +29,7 @@ export function useListSeriesIds(list: List): string[] {
 export function useIsListReadOnly(listId: string): boolean {
   const lists = useLibrary((state) => state.lists);
   const plan = usePlan();
-  return isListReadOnly({ ...EMPTY_LIBRARY, lists }, listId, plan);
+  return isListReadOnly({ lists }, listId, plan);
 }
 
 /** Opens the Paywall before the form, so that nobody types a list that cannot be saved. */

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
 import { useLanguage } from '../../i18n/use-formatters.ts';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { Touchable, type TouchableProps } from '../../ui/Touchable.tsx';
+import { useOpenUrl } from '../../ui/use-open-url.ts';
 import { usePurchases } from './use-purchases.ts';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
@@ -22,6 +23,7 @@ function TextLink(props: TouchableProps) {
 export function PaywallLinks() {
   const { t } = useTranslation();
   const language = useLanguage();
+  const openUrl = useOpenUrl();
   const { serverUrl, purchaseStore } = useRuntime().services;
   const { isBusy, restorePurchases } = usePurchases();
   return (
@@ -34,7 +36,7 @@ export function PaywallLinks() {
           key={page}
           role="link"
           label={t(`paywall.${page}`)}
-          onPress={() => void Linking.openURL(`${serverUrl}/${page}?lang=${language}`)}
+          onPress={() => openUrl(`${serverUrl}/${page}?lang=${language}`)}
         />
       ))}
     </View>

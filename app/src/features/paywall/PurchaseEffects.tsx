@@ -5,11 +5,11 @@ import { createPurchaseManager, PENDING_PURCHASE } from './purchases.ts';
 
 const VERIFICATION_RETRY_INTERVAL_MS = 30_000;
 
-function requestSubmission(runtime: AppRuntime): void {
+function requestReconciliation(runtime: AppRuntime): void {
   createPurchaseManager(runtime)
-    .submitUnfinishedTransactions()
+    .reconcilePurchases()
     .catch(() => {
-      // The store is unreachable. It keeps its transactions, and the next trigger asks again.
+      // The store keeps its transactions, so the next trigger tries again.
     });
 }
 
@@ -27,16 +27,16 @@ export function PurchaseEffects() {
       purchaseStore.subscribeToTransactions(
         (transaction) => void submitDeliveredTransaction(transaction),
       ),
-      subscribeToForeground(() => requestSubmission(runtime)),
-      subscribeToReconnect(() => requestSubmission(runtime)),
+      subscribeToForeground(() => requestReconciliation(runtime)),
+      subscribeToReconnect(() => requestReconciliation(runtime)),
     ];
-    requestSubmission(runtime);
+    requestReconciliation(runtime);
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [runtime]);
 
   useEffect(() => {
     if (!isAwaitingVerification) return;
-    const timer = setInterval(() => requestSubmission(runtime), VERIFICATION_RETRY_INTERVAL_MS);
+    const timer = setInterval(() => requestReconciliation(runtime), VERIFICATION_RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [runtime, isAwaitingVerification]);
 

@@ -7,7 +7,7 @@ import type { PurchaseStore, StoreTransaction } from '../../platform/purchase-st
 // The store reports no refusal of an Ask to Buy request, so the wait needs its own end.
 const APPROVAL_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 
-export interface PendingPurchase {
+interface PendingPurchase {
   /** `verification` by the server, or `approval` by a family organizer. */
   awaiting: 'verification' | 'approval';
   startedAt: number;
@@ -19,8 +19,6 @@ export const PENDING_PURCHASE: Preference<PendingPurchase | null> = {
 };
 
 type PurchaseRuntime = Omit<Runtime, 'catalogue'> & { services: { purchaseStore: PurchaseStore } };
-
-export type PurchaseManager = ReturnType<typeof createPurchaseManager>;
 
 /** Moves transactions from the store to the server. The plan itself arrives through sync. */
 export function createPurchaseManager(runtime: PurchaseRuntime) {
@@ -51,19 +49,34 @@ export function createPurchaseManager(runtime: PurchaseRuntime) {
     if (results.every(({ status }) => status === 'fulfilled')) await setPending(null);
   }
 
+  /** Returns false if the store account has no active subscription. */
+  async function submitEntitlements(isUserInitiated: boolean): Promise<boolean> {
+    const signedTransactions = await store.listEntitlements(Object.values(PRO_PRODUCT_IDS));
+    if (signedTransactions.length === 0) return false;
+    for (const signedTransaction of signedTransactions) {
+      await uploadTransaction({ signedTransaction, isUserInitiated });
+    }
+    await sync.syncNow();
+    return true;
+  }
+
   /** The store announces a transaction only once, so unfinished ones have to be asked for. */
-  async function submitUnfinishedTransactions(): Promise<void> {
-    const transactions = await store.listUnfinishedTransactions();
+  async function reconcilePurchases(): Promise<void> {
     const pending = preferences.getValue(PENDING_PURCHASE);
+    const transactions = await store.listUnfinishedTransactions();
     if (transactions.length > 0 || pending?.awaiting === 'verification') {
       await submitTransactions(transactions, false);
     } else if (pending && library.getTime() - pending.startedAt > APPROVAL_TIMEOUT_MS) {
       await setPending(null);
     }
+    // The server may lack a finished transaction, as after a restore of its database.
+    if (library.getPlan() === 'free' && !preferences.getValue(PENDING_PURCHASE)) {
+      await submitEntitlements(false);
+    }
   }
 
   return {
-    submitUnfinishedTransactions,
+    reconcilePurchases,
 
     submitDeliveredTransaction: (transaction: StoreTransaction) =>
       submitTransactions([transaction], false),
@@ -78,12 +91,8 @@ export function createPurchaseManager(runtime: PurchaseRuntime) {
 
     /** Moves the store account's subscription to this account. Returns false if it has none. */
     async restorePurchases(): Promise<boolean> {
-      const signedTransactions = await store.restorePurchases(Object.values(PRO_PRODUCT_IDS));
-      for (const signedTransaction of signedTransactions) {
-        await uploadTransaction({ signedTransaction, isUserInitiated: true });
-      }
-      await sync.syncNow();
-      return signedTransactions.length > 0 && library.getPlan() === 'pro';
+      await store.refreshEntitlements();
+      return (await submitEntitlements(true)) && library.getPlan() === 'pro';
     },
   };
 }

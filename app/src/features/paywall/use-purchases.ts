@@ -31,8 +31,7 @@ export function usePurchases() {
     isBusy,
     buyProduct: (productId: string) =>
       runTask(() => manager.buyProduct(productId), t('paywall.purchaseFailed')),
-    retryVerification: () =>
-      runTask(manager.submitUnfinishedTransactions, t('common.requestFailed.offline')),
+    retryVerification: () => runTask(manager.reconcilePurchases, t('common.requestFailed.offline')),
     restorePurchases: () =>
       runTask(async () => {
         const isRestored = await manager.restorePurchases();

@@ -75,6 +75,9 @@ body:has(.hero) .site-header {
 .hero h1 {
   margin: 14px 0 0;
   font-size: clamp(1.875rem, 5.2vw, 3.75rem);
+  /* The display face has one weight; this makes a fallback for Korean or Chinese as heavy. */
+  font-weight: 800;
+  font-synthesis: none;
   line-height: 1.12;
   text-wrap: balance;
   word-break: keep-all;

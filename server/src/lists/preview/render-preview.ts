@@ -7,7 +7,7 @@ import { renderText } from './render-text.ts';
 export const PREVIEW_SIZE = { width: 1200, height: 630 };
 
 const TILE_SIZE = { width: 236, height: 354 };
-/** Top-left corners inside the rotated wall of covers, most visible first. */
+/** Top-left corners before the grid is rotated, most visible first. */
 const TILE_POSITIONS = [
   { x: 690, y: 138 },
   { x: 942, y: -47 },
@@ -24,7 +24,7 @@ const CAPTION_GAP = 32;
 const TITLE_BLOCK_CENTER = 360;
 const ICON_PATH = fileURLToPath(new URL('../../pages/icon.svg', import.meta.url));
 
-export interface PreviewContent {
+interface PreviewContent {
   title: string;
   caption: string;
   /** `color` fills the tile of a series without a cover. */
@@ -42,8 +42,10 @@ async function createCoverDataUrl(cover: Buffer): Promise<string> {
 async function renderBackground({ tiles }: PreviewContent): Promise<Buffer> {
   const positionedTiles = await Promise.all(
     TILE_POSITIONS.map(async (position, index) => {
-      const { cover, color } = tiles[index] ?? { cover: null, color: '#242128' };
-      return { ...position, color, imageUrl: cover && (await createCoverDataUrl(cover)) };
+      // A short list repeats, dimmed, to fill the remaining positions.
+      const { cover, color } = tiles[index % tiles.length] ?? { cover: null, color: '#242128' };
+      const imageUrl = cover && (await createCoverDataUrl(cover));
+      return { ...position, color, imageUrl, isRepeated: index >= tiles.length };
     }),
   );
   const data = { ...PREVIEW_SIZE, tileSize: TILE_SIZE, tiles: positionedTiles };

@@ -23,7 +23,7 @@ interface TextStyle {
   maxHeight: number;
 }
 
-export interface TextImage {
+interface TextImage {
   input: Buffer;
   height: number;
 }
