@@ -10,6 +10,7 @@ test.each([
   'ABO favourites',
   'Kung fu and cultivation',
   'Sanyanggae, Fukushuu and Tensei Shitara',
+  'Kankin Shite Kudasai',
   'Гарем и дороги',
   'Je suis en retard, c’est banal',
   'Fromage râpé et pique-nique',

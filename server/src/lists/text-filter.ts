@@ -20,12 +20,13 @@ const ADDITIONAL_PATTERNS = [
   ...['nique ta mere', 'pede', 'pute', 'salope', 'tarlouze', 'youpin'],
 ];
 /** Words that are a complete match of a term: "kung fu", "fromage râpé", a chapter number. */
-const HARMLESS_WORD = /^(f[uūúǔù]+|râp.*|bestiale?s?|b[ií]ch|tit|\P{L}+)$/i;
+const HARMLESS_WORD = /^(f[uūúǔù]+|râp.*|bestiale?s?|b[ií]ch|shite|tit|\P{L}+)$/iu;
 
 // Obscenity matches inside words, which flags romanized Korean and Japanese ("Sanyanggae",
 // "Fukushuu"). A match counts only when the rest of its word is one of these affixes.
 const WORD_PREFIX = /^(mother|bull|dumb)?$/i;
-const WORD_SUFFIX = /^(e|e?d|e?r|ée?|i?n?g|t?y|ies|ity|o|ography|head|face|sucker)?s?$/i;
+const WORD_SUFFIX =
+  /^(e|e?d|e?r|ée?|i?n?g|t?y|ies|ity|i?o|ate|a?tion|ography|head|face|sucker)?s?$/i;
 const MAX_AFFIX_LENGTH = 12;
 
 function createMatcher(): RegExpMatcher {
@@ -44,7 +45,7 @@ const matcher = createMatcher();
 function isProhibitedWord(text: string, { startIndex, endIndex }: MatchPayload): boolean {
   const before = text.slice(Math.max(0, startIndex - MAX_AFFIX_LENGTH), startIndex);
   const after = text.slice(endIndex + 1, endIndex + 1 + MAX_AFFIX_LENGTH);
-  const prefix = /\p{L}*$/u.exec(before)?.[0] ?? '';
+  const prefix = /[\p{L}\p{M}]*$/u.exec(before)?.[0] ?? '';
   const suffix = /^\p{L}*/u.exec(after)?.[0] ?? '';
   const word = prefix + text.slice(startIndex, endIndex + 1) + suffix;
   return WORD_PREFIX.test(prefix) && WORD_SUFFIX.test(suffix) && !HARMLESS_WORD.test(word);
