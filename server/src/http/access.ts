@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { ServerContext } from '../context.ts';
 import { isCredentialActive } from '../sessions/credentials.ts';
 import type { Session } from '../sessions/tokens.ts';
@@ -14,6 +14,7 @@ export interface RouteDescription {
   method: string;
   url: string;
   access: Access;
+  schema?: FastifySchema;
 }
 
 declare module 'fastify' {
@@ -50,10 +51,10 @@ export function registerAccessControl(
   context: Pick<ServerContext, 'tokens' | 'pool'>,
 ): RouteDescription[] {
   const routeTable: RouteDescription[] = [];
-  app.addHook('onRoute', ({ method: methods, url, config }) => {
+  app.addHook('onRoute', ({ method: methods, url, config, schema }) => {
     const access = config?.access;
     if (!access) throw new Error(`Route ${url} must declare config.access`);
-    for (const method of [methods].flat()) routeTable.push({ method, url, access });
+    for (const method of [methods].flat()) routeTable.push({ method, url, access, schema });
   });
 
   app.decorateRequest('session');
