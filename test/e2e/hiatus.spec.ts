@@ -9,7 +9,7 @@ import { createReader } from '../support/reader.ts';
 
 const NOTE = 'stopped after the tournament arc';
 const REPORT_BUTTON = { name: 'Report return from hiatus' };
-const RETURN_CARD = { name: 'Crimson Ledger is back from hiatus' };
+const RETURN_CARD = { name: /^Back since .* Crimson Ledger/ };
 
 const test = base.extend({
   async series({ stack }, provide) {
@@ -130,6 +130,30 @@ test('Continue shows a return until the series is resumed', async ({ pageAfterRe
 
   await expect(page.getByRole('group', { name: 'Crimson Ledger' })).toBeVisible();
   await expect(page.getByRole('button', RETURN_CARD)).toBeHidden();
+});
+
+test('a return that arrives between +1 taps waits for the next visit', async ({
+  stack,
+  series,
+  createAccount,
+  openApp,
+}) => {
+  const [readSeries] = await insertSeries(stack, [{ title: 'Iron Bloom' }]);
+  const entries = [{ seriesId: series.id, status: 'on_hold' }, { seriesId: readSeries.id }];
+  const page = await openApp({ account: await createAccount({ entries }) });
+  await page.getByRole('button', { name: 'Add a chapter to Iron Bloom' }).click();
+  await page.getByText('Ch. 1 / 120').waitFor();
+
+  await (await signInModerator(stack)).confirmReturn(series.id);
+  // The new chapter count shows when the device has the catalogue update.
+  await stack.db.updateTable('series').set({ latestChapter: 121 }).execute();
+  await setAirplaneMode(page, stack, false);
+  await page.getByText('Ch. 1 / 121').waitFor();
+
+  await expect(page.getByRole('button', RETURN_CARD)).toBeHidden();
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await page.getByRole('tab', { name: 'Continue' }).click();
+  await expect(page.getByRole('button', RETURN_CARD)).toBeVisible();
 });
 
 test('a return can be dismissed from Continue', async ({ pageAfterReturn: page }) => {

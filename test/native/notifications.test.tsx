@@ -106,6 +106,7 @@ test('registers again when the language changes', async () => {
   const { registrations } = await renderWithPermission(GRANTED, { path: 'settings' });
   await waitFor(() => expect(registrations).toHaveLength(1));
 
+  await pressControl('button', /^Language/);
   await pressControl('radio', /Français/);
 
   await waitFor(() =>

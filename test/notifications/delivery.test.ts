@@ -1,5 +1,7 @@
+import { readOutboxStatus } from '@tracker/server/notifications/outbox-status';
 import { runNotificationJob } from '@tracker/server/notifications/plugin';
 import { queueReturnNotices } from '@tracker/server/notifications/queue-notices';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import {
   createWaitingReader,
@@ -55,6 +57,19 @@ test.each([
   expect(await waitForPushes(stack, reader.pushToken)).toHaveLength(1);
 });
 
+test('a push is retried after the database connection drops mid-send', async () => {
+  expo.api.faults.push('hang');
+  await queuePushes();
+  await expect.poll(() => expo.api.faults).toEqual([]);
+
+  await sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and state = 'idle in transaction'
+  `.execute(stack.db);
+
+  expect(await waitForPushes(stack, reader.pushToken)).toHaveLength(1);
+});
+
 test('a token of another Expo project does not fail the rest of its batch', async () => {
   expo.tokenBehaviors.set(await registerDevice(reader), { project: '@other/app' });
 
@@ -100,6 +115,19 @@ test('a receipt that is not ready is requested again', async () => {
   await runJobAfter(16 * MINUTE_MS);
 
   expect(await readMessage()).toMatchObject({ state: 'delivered' });
+});
+
+test('more receipts than fit in one request are all read', async () => {
+  await sendPushes();
+  await sql`
+    insert into push_messages (device_id, notice, state, created_at, due_at, ticket_id)
+    select device_id, notice, state, created_at, due_at, ticket_id
+    from push_messages, generate_series(1, 1000)
+  `.execute(stack.db);
+
+  await runJobAfter(16 * MINUTE_MS);
+
+  expect(await readOutboxStatus(stack.db)).toMatchObject({ sentCount: 0, deliveredCount: 1_001 });
 });
 
 test('a failed receipt request is repeated by the next run', async () => {

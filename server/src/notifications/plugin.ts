@@ -51,7 +51,7 @@ export const notificationsPlugin: FeaturePlugin = async (app, { context }) => {
   const shutdown = new AbortController();
   let senderCompletion: Promise<void> | undefined;
   app.addHook('onReady', async () => {
-    await jobs.work(PERIODIC_JOB.name, () =>
+    await jobs.work(PERIODIC_JOB.name, { pollingIntervalSeconds: 60 }, () =>
       runNotificationJob(context).catch((err: unknown) => {
         app.log.error({ err }, 'The notification job failed');
       }),

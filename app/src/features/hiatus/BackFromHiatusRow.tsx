@@ -17,6 +17,8 @@ import { Touchable } from '../../ui/Touchable.tsx';
 import { useReturnedSeries } from './use-returned-series.ts';
 
 const COVER_WIDTH = 52;
+// The row mounts all its cards. Dismissing one reveals the next.
+const MAX_CARD_COUNT = 20;
 
 function ReturnCard({ series, onDismiss }: { series: Series; onDismiss: () => void }) {
   const { t } = useTranslation();
@@ -26,28 +28,31 @@ function ReturnCard({ series, onDismiss }: { series: Series; onDismiss: () => vo
   const display = useSeriesDisplay(series.id);
   const chapter = useChapter(series.id);
   const { title } = display;
+  const returnText =
+    series.returnedAt &&
+    t('hiatus.returns.since', { date: formatDate(new Date(series.returnedAt)) });
+  const chapterText =
+    chapter > 0 && t('hiatus.returns.stoppedAt', { chapter: formatChapter(chapter) });
   return (
     <View style={styles.card}>
       <Touchable
-        label={t('hiatus.returns.open', { title })}
+        label={[returnText, title, chapterText].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('SeriesDetail', { seriesId: series.id, showNote: true })}
         style={styles.link}
       >
         <Cover series={display} size="small" width={COVER_WIDTH} />
         <View style={styles.text}>
-          {series.returnedAt && (
-            <Text variant="badge" color="accent">
-              {t('hiatus.returns.since', { date: formatDate(new Date(series.returnedAt)) })}
-            </Text>
-          )}
+          <Text variant="badge" color="accent">
+            {returnText}
+          </Text>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
           </Text>
-          {chapter > 0 && (
+          {chapterText ? (
             <Text variant="caption" color="textMuted">
-              {t('hiatus.returns.stoppedAt', { chapter: formatChapter(chapter) })}
+              {chapterText}
             </Text>
-          )}
+          ) : null}
         </View>
       </Touchable>
       <IconButton icon={X} label={t('hiatus.returns.dismiss', { title })} onPress={onDismiss} />
@@ -73,7 +78,7 @@ export function BackFromHiatusRow() {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.cards}
       >
-        {returnedSeries.map((series) => (
+        {returnedSeries.slice(0, MAX_CARD_COUNT).map((series) => (
           <ReturnCard key={series.id} series={series} onDismiss={() => dismissReturn(series)} />
         ))}
       </ScrollView>
@@ -82,7 +87,7 @@ export function BackFromHiatusRow() {
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { gap: SPACING.sm, paddingBottom: SPACING.lg },
+  row: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

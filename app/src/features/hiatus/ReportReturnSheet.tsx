@@ -10,7 +10,6 @@ import { FormSheet } from '../../ui/FormSheet.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
-import { showToast } from '../../ui/toast.tsx';
 
 interface ReportReturnSheetProps {
   onSubmit: (evidenceUrl: string | null) => Promise<void>;
@@ -24,11 +23,6 @@ export function ReportReturnSheet({ onSubmit, onClose }: ReportReturnSheetProps)
   const [isSending, setIsSending] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const hasLinkText = linkText.trim() !== '';
-
-  function handleSuccess(): void {
-    onClose();
-    showToast(t('hiatus.sheet.sent'));
-  }
 
   function handleFailure(error: unknown): void {
     setIsSending(false);
@@ -44,7 +38,7 @@ export function ReportReturnSheet({ onSubmit, onClose }: ReportReturnSheetProps)
     if (hasLinkText && !evidenceUrl) return setIsLinkInvalid(true);
     setIsSending(true);
     setFailureMessage(null);
-    onSubmit(evidenceUrl).then(handleSuccess, handleFailure);
+    onSubmit(evidenceUrl).then(onClose, handleFailure);
   }
 
   return (

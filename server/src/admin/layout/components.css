@@ -39,6 +39,23 @@
   flex-wrap: wrap;
   gap: 8px;
 }
+.actions.sticky {
+  position: sticky;
+  bottom: 0;
+  margin-block: -12px;
+  padding-block: 12px;
+  background: var(--surface);
+}
+
+/* The second click of a double click must not decide the item that moved into its place. */
+.flash ~ article .actions {
+  animation: ignore-clicks 500ms step-end;
+}
+@keyframes ignore-clicks {
+  from {
+    pointer-events: none;
+  }
+}
 
 .links {
   display: flex;
@@ -130,6 +147,18 @@ blockquote {
 }
 .figures dd {
   font: 28px / 1.25 var(--display-font);
+}
+.status .figures {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(120px, 1fr));
+  align-items: stretch;
+  gap: 8px;
+}
+.status .figures div {
+  justify-content: start;
+  padding: 12px;
+  border-radius: 12px;
+  background: var(--background);
 }
 
 .field {

@@ -1,4 +1,6 @@
 :root {
+  /* Keeps a focused field above the sticky buttons. */
+  scroll-padding-bottom: 96px;
   --halftone: radial-gradient(var(--border) 1.2px, transparent 1.6px) 0 0 / 12px 12px;
 }
 
@@ -21,7 +23,7 @@ h1 {
   font-size: clamp(24px, 4vw, 34px);
 }
 h2 {
-  font-size: 19px;
+  font-size: clamp(16px, 2.4vw, 19px);
 }
 h1 + p,
 h2 + p {
