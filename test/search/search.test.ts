@@ -142,7 +142,7 @@ describe.each([
     expect((await searchTitles('villainess'))[0]).toBe('Villainess');
   });
 
-  test.each(['', 'c', '%%', '__', "''", '\\\\', '\0\0', "' or 1=1 --", 'zzzzzz'])(
+  test.each(['', 'c', '%%', '__', "''", '\\\\', '\0\0', "' or 1=1 --", 'zzzzzz', 'A𠀀'])(
     'finds nothing for %j',
     async (queryText) => {
       expect(await runSearch(queryText)).toEqual([]);
@@ -152,15 +152,21 @@ describe.each([
 
 test('the server and the device agree on arbitrary text', async () => {
   const units = fc.oneof(
-    fc.constantFrom(...` '"\\%_&|!:*\0𐐀𠮷`, '\ud800'),
+    fc.constantFrom(...` '"\\%_&|!:*\0𐐀𠮷z`, '\ud800'),
     fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
   );
 
   await fc.assert(
-    fc.asyncProperty(fc.string({ unit: units, maxLength: 100 }), async (suffix) => {
-      const queryText = `paper ${suffix}`;
-      expect(await searchDevice(phone.catalogue, queryText)).toEqual(await searchServer(queryText));
-    }),
+    fc.asyncProperty(
+      fc.constantFrom('', 'paper '),
+      fc.string({ unit: units }),
+      async (prefix, suffix) => {
+        const queryText = prefix + suffix;
+        expect(await searchDevice(phone.catalogue, queryText)).toEqual(
+          await searchServer(queryText),
+        );
+      },
+    ),
     { seed: 4, numRuns: 200 },
   );
 });

@@ -1,11 +1,13 @@
 import { hasCjkCharacter } from './fold.ts';
 
+/** In code points. */
 const MIN_KEY_LENGTH = { oneTypo: 5, oneCjkTypo: 3, twoTypos: 11 };
 
 export function getMaxTypoCount(queryKey: string): number {
-  if (queryKey.length >= MIN_KEY_LENGTH.twoTypos) return 2;
+  const { length } = [...queryKey];
+  if (length >= MIN_KEY_LENGTH.twoTypos) return 2;
   const minLength = hasCjkCharacter(queryKey) ? MIN_KEY_LENGTH.oneCjkTypo : MIN_KEY_LENGTH.oneTypo;
-  return queryKey.length >= minLength ? 1 : 0;
+  return length >= minLength ? 1 : 0;
 }
 
 /**
