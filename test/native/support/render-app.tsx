@@ -9,33 +9,7 @@ import { createMockFetch, SERVER_URL } from './api.ts';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-export function buildSeries(sourceId, title, overrides = {}) {
-  return {
-    id: String(sourceId),
-    sourceId,
-    titles: [title],
-    aliases: [],
-    type: 'manhwa',
-    genres: ['Action'],
-    year: 2021,
-    authors: [],
-    pubStatus: 'ongoing',
-    returnedAt: null,
-    latestChapter: 120,
-    coverUrl: null,
-    sourceCoverUrl: null,
-    summaryEn: null,
-    summaryFr: null,
-    officialUrl: null,
-    officialUrlFr: null,
-    followers: 1_000,
-    followersOrigin: 'source',
-    avgRating: 4,
-    ratingOrigin: 'source',
-    updatedAt: '2027-01-01T00:00:00.000Z',
-    ...overrides,
-  };
-}
+export { buildSeries } from '../../support/build-series.ts';
 
 /** Renders the whole app, with the phone's adapters, on real SQLite. `path` is a deep link. */
 export async function renderApp({
