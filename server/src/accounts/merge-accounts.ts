@@ -64,7 +64,8 @@ export async function mergeAccounts(transaction: Database, journal: Journal, mer
   await storeCorrections(transaction, merge);
   await copyLibrary(transaction, merge);
 
-  for (const table of ['credentials', 'appleIdentities', 'recoveryCodes'] as const) {
+  // An account event locks the identity and then its credentials; this keeps the same order.
+  for (const table of ['appleIdentities', 'credentials', 'recoveryCodes'] as const) {
     await transaction
       .updateTable(table)
       .set({ userId: toUserId })

@@ -3,16 +3,17 @@ import { LANGUAGES } from '@tracker/core/language';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePlan } from '../../data/hooks/use-library.ts';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
+import { SPACING } from '../../ui/theme.ts';
 import { useManageSubscription } from '../paywall/use-manage-subscription.ts';
 import { deleteAccount } from './account-requests.ts';
-import { ErrorMessage } from './ErrorMessage.tsx';
+import { TaskSheet } from './TaskSheet.tsx';
 import { useAccountTask } from './use-account-task.ts';
 
 function BillingWarning() {
@@ -28,6 +29,7 @@ function BillingWarning() {
         label={t('account.deletion.billing.manage')}
         variant="tinted"
         onPress={manageSubscription}
+        style={styles.manageButton}
       />
     </Notice>
   );
@@ -38,7 +40,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const plan = usePlan();
-  const { runTask, isRunning, errorMessage } = useAccountTask();
+  const task = useAccountTask();
   const [typedWord, setTypedWord] = useState('');
   const [needsManualAppleRevocation, setNeedsManualAppleRevocation] = useState(false);
   const isConfirmed = LANGUAGES.some(
@@ -52,7 +54,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 
   function submitDeletion(): void {
     if (!isConfirmed) return;
-    runTask(async () => {
+    task.runTask(async () => {
       const response = await deleteAccount(runtime);
       if (response.needsManualAppleRevocation) setNeedsManualAppleRevocation(true);
       else resetNavigation();
@@ -61,31 +63,27 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 
   if (needsManualAppleRevocation) {
     return (
-      <Sheet
+      <TaskSheet
         title={t('account.deletion.manualRevocation.title')}
         onClose={resetNavigation}
-        footer={<Button label={t('common.done')} onPress={resetNavigation} />}
+        task={task}
+        action={{ label: t('common.done'), onPress: resetNavigation }}
       >
         <Text color="textMuted">{t('account.deletion.manualRevocation.message')}</Text>
-      </Sheet>
+      </TaskSheet>
     );
   }
   return (
-    <Sheet
+    <TaskSheet
       title={t('account.deletion.title')}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorMessage message={errorMessage} />
-          <Button
-            label={t('account.deletion.confirm')}
-            variant="danger"
-            disabled={!isConfirmed}
-            isLoading={isRunning}
-            onPress={submitDeletion}
-          />
-        </>
-      }
+      task={task}
+      action={{
+        label: t('account.deletion.confirm'),
+        variant: 'danger',
+        disabled: !isConfirmed,
+        onPress: submitDeletion,
+      }}
     >
       <Text color="textMuted">{t('account.deletion.message')}</Text>
       {plan === 'pro' && <BillingWarning />}
@@ -98,6 +96,8 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         autoComplete="off"
         autoCorrect={false}
       />
-    </Sheet>
+    </TaskSheet>
   );
 }
+
+const styles = StyleSheet.create({ manageButton: { marginTop: SPACING.sm } });

@@ -6,13 +6,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
-import { Button } from '../../ui/Button.tsx';
 import { OptionRow } from '../../ui/ListRow.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
 import { SPACING } from '../../ui/theme.ts';
-import { ErrorMessage } from './ErrorMessage.tsx';
 import { LibrarySummaryCard } from './LibrarySummaryCard.tsx';
 import { completeSignIn, type PendingSignIn } from './sign-in.ts';
+import { TaskSheet } from './TaskSheet.tsx';
 import { useAccountTask } from './use-account-task.ts';
 
 const CHOICE_ICONS = { merge: Merge, keep_this: Smartphone, keep_that: Cloud };
@@ -26,30 +24,25 @@ interface LibraryChoiceSheetProps {
 export function LibraryChoiceSheet({ pending, onSignedIn, onClose }: LibraryChoiceSheetProps) {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { runTask, isRunning, errorMessage } = useAccountTask();
+  const task = useAccountTask();
   const [selectedChoice, setSelectedChoice] = useState<LibraryChoice>('merge');
+  const hasFailed = task.errorMessage !== null;
   // A request that failed here may have succeeded on the server, so a retry cannot change it.
-  const isSubmitted = isRunning || errorMessage !== null;
-  const choices = isSubmitted ? [selectedChoice] : LIBRARY_CHOICES;
+  const choices = task.isRunning || hasFailed ? [selectedChoice] : LIBRARY_CHOICES;
   const submitChoice = () =>
-    runTask(() => completeSignIn(runtime, pending.ticket, selectedChoice).then(onSignedIn));
+    task.runTask(() => completeSignIn(runtime, pending.ticket, selectedChoice).then(onSignedIn));
 
   return (
-    <Sheet
+    <TaskSheet
       title={t('account.choice.title')}
       layout="flush"
       onClose={onClose}
-      footer={
-        <>
-          <ErrorMessage message={errorMessage} />
-          <Button
-            label={errorMessage ? t('common.retry') : t(`account.choice.${selectedChoice}.confirm`)}
-            variant={selectedChoice === 'merge' ? 'primary' : 'danger'}
-            isLoading={isRunning}
-            onPress={submitChoice}
-          />
-        </>
-      }
+      task={task}
+      action={{
+        label: hasFailed ? t('common.retry') : t(`account.choice.${selectedChoice}.confirm`),
+        variant: selectedChoice === 'merge' ? 'primary' : 'danger',
+        onPress: submitChoice,
+      }}
     >
       <View style={styles.libraries}>
         <LibrarySummaryCard
@@ -75,7 +68,7 @@ export function LibraryChoiceSheet({ pending, onSignedIn, onClose }: LibraryChoi
           />
         ))}
       </View>
-    </Sheet>
+    </TaskSheet>
   );
 }
 

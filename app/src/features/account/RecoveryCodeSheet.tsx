@@ -10,11 +10,11 @@ import { useRuntime } from '../../data/hooks/use-runtime.ts';
 import { Button } from '../../ui/Button.tsx';
 import { createStyles } from '../../ui/create-styles.ts';
 import { Notice } from '../../ui/Notice.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { FONTS, RADIUS, SPACING } from '../../ui/theme.ts';
 import { createRecoveryCode } from './account-requests.ts';
 import { ErrorMessage } from './ErrorMessage.tsx';
+import { TaskSheet } from './TaskSheet.tsx';
 import { useAccountTask } from './use-account-task.ts';
 
 const GROUPS_PER_LINE = 3;
@@ -60,48 +60,35 @@ interface RecoveryCodeSheetProps {
 export function RecoveryCodeSheet({ hasCode, onCreated, onClose }: RecoveryCodeSheetProps) {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { runTask, isRunning, errorMessage } = useAccountTask();
+  const task = useAccountTask();
   const [code, setCode] = useState<string | null>(null);
   const mode = hasCode ? 'replace' : 'create';
 
   const requestCode = () =>
-    runTask(async () => {
+    task.runTask(async () => {
       setCode(await createRecoveryCode(runtime));
       onCreated();
     });
 
-  function closeIfIdle(): void {
-    // Closing during the request would discard the only copy of the new code.
-    if (!isRunning) onClose();
-  }
-
-  const requestActions = (
-    <>
-      <ErrorMessage message={errorMessage} />
-      {hasCode && errorMessage !== null && (
-        <Text variant="label">{t('account.recoveryCode.replace.uncertain')}</Text>
-      )}
-      <Button
-        label={t(`account.recoveryCode.${mode}.confirm`)}
-        isLoading={isRunning}
-        onPress={requestCode}
-      />
-    </>
-  );
+  const action = code
+    ? { label: t('account.recoveryCode.saved'), onPress: onClose }
+    : { label: t(`account.recoveryCode.${mode}.confirm`), onPress: requestCode };
   return (
-    <Sheet
+    <TaskSheet
       title={t('account.recoveryCode.title')}
-      onClose={closeIfIdle}
-      footer={
-        code ? <Button label={t('account.recoveryCode.saved')} onPress={onClose} /> : requestActions
-      }
+      task={task}
+      action={action}
+      onClose={onClose}
     >
       {code ? (
         <NewRecoveryCode code={code} />
       ) : (
         <Text color="textMuted">{t(`account.recoveryCode.${mode}.message`)}</Text>
       )}
-    </Sheet>
+      {hasCode && task.errorMessage !== null && (
+        <Text variant="label">{t('account.recoveryCode.replace.uncertain')}</Text>
+      )}
+    </TaskSheet>
   );
 }
 

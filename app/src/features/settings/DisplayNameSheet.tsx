@@ -4,28 +4,24 @@ import { TEXT_LIMITS } from '@tracker/core/limits';
 import { isWithinLength, sanitizeText } from '@tracker/core/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLibraryAction } from '../../data/hooks/use-library-action.ts';
 import { useLibrary } from '../../data/hooks/use-library.ts';
-import { Button } from '../../ui/Button.tsx';
+import { useSheetAction } from '../../data/hooks/use-sheet-action.ts';
 import { FormSheet } from '../../ui/FormSheet.tsx';
+import { SaveFooter } from '../../ui/SaveFooter.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 
 export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const runAction = useLibraryAction();
+  const { submitAction, saveError } = useSheetAction(onClose);
   const savedName = useLibrary((state) => getProfile(state).displayName) ?? '';
   const [name, setName] = useState(savedName);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const sanitizedName = sanitizeText(name);
   const lengthError = isWithinLength(sanitizedName, TEXT_LIMITS.displayName)
     ? null
     : t('common.tooLong', { max: TEXT_LIMITS.displayName });
 
-  async function saveName() {
-    if (lengthError) return;
-    const outcome = await runAction(updateProfile({ displayName: sanitizedName || null }));
-    if (outcome === 'failed') setHasSaveFailed(true);
-    else onClose();
+  function saveName(): void {
+    if (!lengthError) void submitAction(updateProfile({ displayName: sanitizedName || null }));
   }
 
   return (
@@ -33,22 +29,16 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
       title={t('settings.displayName.title')}
       hasUnsavedInput={name !== savedName}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          disabled={lengthError !== null}
-          onPress={() => void saveName()}
-        />
-      }
+      footer={<SaveFooter onSave={saveName} error={saveError} />}
     >
       <TextField
         label={t('settings.displayName.title')}
         value={name}
         onChangeText={setName}
-        onSubmitEditing={() => void saveName()}
+        onSubmitEditing={saveName}
         placeholder={t('settings.displayName.neutral')}
         hint={t('settings.displayName.hint')}
-        error={lengthError ?? (hasSaveFailed ? t('common.saveFailed') : null)}
+        error={lengthError}
         maxCharacters={TEXT_LIMITS.displayName}
         autoFocus
         autoCorrect={false}

@@ -4,11 +4,10 @@ import { getProfile } from '@tracker/core/library/selectors';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useLibraryAction } from '../../data/hooks/use-library-action.ts';
 import { useLibrary } from '../../data/hooks/use-library.ts';
-import { ListRow, OptionRow } from '../../ui/ListRow.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { OptionSheet } from '../../ui/OptionSheet.tsx';
 
 const LOCALES = ['system', ...LANGUAGES] as const;
 
@@ -27,21 +26,16 @@ export function LanguageRow() {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} layout="flush" onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={title}>
-            {LOCALES.map((locale) => (
-              <OptionRow
-                key={locale}
-                title={t(`settings.language.options.${locale}`)}
-                isSelected={locale === selectedLocale}
-                onPress={() => {
-                  setIsOpen(false);
-                  void runAction(updateProfile({ locale }));
-                }}
-              />
-            ))}
-          </View>
-        </Sheet>
+        <OptionSheet
+          title={title}
+          options={LOCALES.map((value) => ({
+            value,
+            title: t(`settings.language.options.${value}`),
+          }))}
+          selectedValue={selectedLocale}
+          onSelect={(locale) => void runAction(updateProfile({ locale }))}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

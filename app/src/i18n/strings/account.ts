@@ -17,7 +17,7 @@ export const account = defineStrings({
         message: 'Sign in on another phone to pick up where you left off.',
       },
       revoked: {
-        title: 'This phone was signed out',
+        title: 'You were signed out',
         message:
           'Your library is still here and you can keep reading, but it no longer syncs. Sign in again, or start a new account.',
       },
@@ -76,7 +76,7 @@ export const account = defineStrings({
       discarded: 'Removed',
       merge: {
         title: 'Merge them',
-        description: 'Keeps every series, note and list, each at its furthest chapter.',
+        description: 'Keeps everything, at the furthest chapter.',
         confirm: 'Merge libraries',
       },
       keep_this: {
@@ -123,7 +123,8 @@ export const account = defineStrings({
       invalid_apple_token: 'Apple couldn’t confirm that sign-in. Try again.',
       invalid_recovery_code: 'No library has that code. Check it, and that it wasn’t replaced.',
       invalid_ticket: 'This sign-in has expired. Close this and sign in again.',
-      library_too_large: 'Together, these libraries are too large for one account. Nothing changed.',
+      library_too_large:
+        'Together, these libraries are too large for one account. Nothing changed.',
       secret_revoked: 'This phone was signed out. Sign in again first.',
     },
   },
@@ -174,7 +175,8 @@ export const account = defineStrings({
         message:
           'Votre code ne peut plus être affiché. Si vous l’avez perdu ou si quelqu’un l’a vu, remplacez-le. L’ancien ne fonctionnera plus ; les téléphones déjà connectés le resteront.',
         confirm: 'Remplacer mon code',
-        uncertain: 'Votre ancien code ne fonctionne peut-être plus. Veillez à en obtenir un nouveau.',
+        uncertain:
+          'Votre ancien code ne fonctionne peut-être plus. Veillez à en obtenir un nouveau.',
       },
       shownOnce: 'Ce code ne sera plus affiché',
       keepPrivate:
@@ -231,8 +233,9 @@ export const account = defineStrings({
       message:
         'Votre bibliothèque, votre historique, vos notes, vos listes et vos liens partagés seront effacés de notre serveur et de tous vos téléphones. C’est irréversible.',
       billing: {
-        title: 'Apple continuera de vous facturer Pro',
-        message: 'Supprimer votre compte ne résilie pas votre abonnement. Résiliez-le d’abord.',
+        title: 'Pro vous sera toujours facturé',
+        message:
+          'Supprimer votre compte ne résilie pas votre abonnement auprès d’Apple. Résiliez-le d’abord.',
         manage: 'Gérer l’abonnement',
       },
       word: 'SUPPRIMER',
