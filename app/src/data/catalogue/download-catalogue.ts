@@ -7,7 +7,7 @@ import type { CatalogueSnapshot } from './snapshot.ts';
 export interface DownloadDependencies {
   catalogue: Catalogue;
   api: ApiClient;
-  services: { catalogueSnapshot?: CatalogueSnapshot | null };
+  services: { catalogueSnapshot: CatalogueSnapshot | null };
 }
 
 /** Saves the pages after the device's cursor, so an interrupted installation resumes. */
