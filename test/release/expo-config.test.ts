@@ -81,6 +81,13 @@ test('the privacy manifest has exactly the reasons that the installed dependenci
   expect(new Set(declaredReasons)).toEqual(new Set(dependencyReasons));
 });
 
+test('an EAS upload leaves out everything in the root .gitignore', () => {
+  const readRules = (name) =>
+    readFileSync(path.join(ROOT_DIRECTORY, name), 'utf8').match(/^[^#\s].*/gm);
+
+  expect(readRules('.easignore')).toEqual(expect.arrayContaining([...readRules('.gitignore')]));
+});
+
 test('the store icon is 1024 pixels square and has no alpha channel', async () => {
   expect(await openAsset(config.icon).metadata()).toMatchObject({
     width: 1024,

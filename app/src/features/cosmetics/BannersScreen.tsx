@@ -1,14 +1,14 @@
 import { ANIMATION_IDS, BANNER_IDS, FRAME_IDS } from '@tracker/core/cosmetics/appearance';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../data/hooks/use-library.ts';
 import { Chip } from '../../ui/Chip.tsx';
 import { Screen, ScreenScroll } from '../../ui/Screen.tsx';
-import { SPACING, useIsWideLayout } from '../../ui/theme.ts';
+import { DARK_COLORS, SPACING, useIsWideLayout } from '../../ui/theme.ts';
 import { ProfileCard } from '../profile/ProfileCard.tsx';
 import { Avatar } from './Avatar.tsx';
-import { Banner, getBannerPalette } from './Banner.tsx';
+import { Banner } from './Banner.tsx';
 import { BannerAnimation } from './BannerAnimation.tsx';
 import { CosmeticOption } from './CosmeticOption.tsx';
 import { Grid } from './Grid.tsx';
@@ -22,9 +22,10 @@ const FRAME_ASPECT_RATIO = 1.1;
 const FRAME_SIZE = 116;
 
 function CosmeticOptions({ category, columnCount }: { category: Category; columnCount: number }) {
+  const { t } = useTranslation();
   const { displayName } = useProfile();
   const { bannerId } = useAppearance();
-  const backgroundColor = getBannerPalette(bannerId).dark;
+
   const optionsByCategory = {
     banners: BANNER_IDS.map((id) => (
       <CosmeticOption key={id} field="bannerId" id={id} aspectRatio={BANNER_ASPECT_RATIO}>
@@ -43,18 +44,25 @@ function CosmeticOptions({ category, columnCount }: { category: Category; column
         id={id}
         aspectRatio={BANNER_ASPECT_RATIO}
       >
-        <View style={[StyleSheet.absoluteFill, { backgroundColor }]} />
+        <Banner id={bannerId} />
+        <View style={styles.scrim} />
         {id && <BannerAnimation id={id} />}
       </CosmeticOption>
     )),
   };
-  return <Grid columnCount={columnCount}>{optionsByCategory[category]}</Grid>;
+  return (
+    <View role="radiogroup" aria-label={t(`cosmetics.${category}`)}>
+      <Grid columnCount={columnCount}>{optionsByCategory[category]}</Grid>
+    </View>
+  );
 }
 
 export function BannersScreen() {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const [selectedCategory, setSelectedCategory] = useState<Category>('banners');
+  // The previews are hundreds of native views, so they render after the screen has responded.
+  const previewedCategory = useDeferredValue<Category | null>(selectedCategory, null);
   return (
     <Screen title={t('cosmetics.banners')}>
       <ScreenScroll contentContainerStyle={isWide && styles.columns}>
@@ -73,9 +81,9 @@ export function BannersScreen() {
               />
             ))}
           </View>
-          <View role="radiogroup" aria-label={t(`cosmetics.${selectedCategory}`)}>
-            <CosmeticOptions category={selectedCategory} columnCount={isWide ? 3 : 2} />
-          </View>
+          {previewedCategory && (
+            <CosmeticOptions category={previewedCategory} columnCount={isWide ? 3 : 2} />
+          )}
         </View>
       </ScreenScroll>
     </Screen>
@@ -86,6 +94,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
   previewColumn: { flex: 2 },
   optionsColumn: { flex: 3 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: DARK_COLORS.scrim },
   options: { gap: SPACING.md },
   tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

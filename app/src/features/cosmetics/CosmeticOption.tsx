@@ -51,15 +51,15 @@ export function CosmeticOption({ field, id, aspectRatio, children }: CosmeticOpt
       style={[styles.option, isEquipped && styles.equipped]}
     >
       <View style={[styles.preview, { aspectRatio }]}>{children}</View>
-      {isLocked && (
-        <Badge tone="warning" icon={Lock} label={t('cosmetics.pro')} style={styles.lock} />
-      )}
       <View style={styles.caption}>
         <Text variant="label" style={styles.name}>
           {name}
         </Text>
         {isEquipped && <Icon icon={Check} size={16} />}
       </View>
+      {isLocked && (
+        <Badge tone="warning" icon={Lock} label={t('cosmetics.pro')} style={styles.lock} />
+      )}
     </Touchable>
   );
 }

@@ -1,10 +1,10 @@
 import type { Title } from '@tracker/core/cosmetics/titles';
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { Badge } from '../../ui/Badge.tsx';
 import { createStyles } from '../../ui/create-styles.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
@@ -28,14 +28,12 @@ interface UnlockedTitleRowProps {
 }
 
 export function UnlockedTitleRow({ title, isEquipped, onToggle }: UnlockedTitleRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { name, condition } = useTitleText(title);
   return (
     <Touchable
       role="checkbox"
-      label={name}
-      accessibilityHint={condition}
+      label={`${name}, ${condition}`}
       aria-checked={isEquipped}
       onPress={onToggle}
       style={[styles.row, styles.unlocked, isEquipped && styles.equipped]}
@@ -47,13 +45,11 @@ export function UnlockedTitleRow({ title, isEquipped, onToggle }: UnlockedTitleR
           {condition}
         </Text>
       </View>
-      <View>
-        {isEquipped ? (
-          <Badge tone="inverse" icon={Check} label={t('cosmetics.equipped')} />
-        ) : (
-          <Badge label={t('cosmetics.equip')} />
-        )}
-      </View>
+      <Icon
+        icon={isEquipped ? CircleCheck : Circle}
+        size={24}
+        color={isEquipped ? 'text' : 'textMuted'}
+      />
     </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import { useProfile } from '../../data/hooks/use-library.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SPACING } from '../../ui/theme.ts';
+import { SPACING, useIsWideLayout } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { Avatar } from '../cosmetics/Avatar.tsx';
 import { Banner } from '../cosmetics/Banner.tsx';
@@ -20,13 +20,14 @@ const AVATAR_SIZE = 120;
 /** The reader's name with every equipped cosmetic. `children` are drawn below them. */
 export function ProfileCard({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
+  const bannerAspectRatio = useIsWideLayout() ? 1.7 : 2;
   const { displayName } = useProfile();
   const { bannerId, frameId, animationId, title } = useAppearance();
   const [isEditingName, setIsEditingName] = useState(false);
   const name = displayName || t('settings.displayName.neutral');
   return (
     <Card isFlush>
-      <View style={styles.banner}>
+      <View style={{ aspectRatio: bannerAspectRatio }}>
         <Banner id={bannerId} />
         {animationId && <BannerAnimation id={animationId} />}
       </View>
@@ -60,7 +61,6 @@ export function ProfileCard({ children }: { children?: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { width: '100%', aspectRatio: 2.2 },
   identity: {
     flexDirection: 'row',
     gap: SPACING.xs,

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '@tracker/core/limits';
 import type { TopFiveSlots } from '@tracker/core/profile/top-five';
+import { truncateText } from '@tracker/core/text';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
@@ -42,7 +43,7 @@ export function ShareForm({ slots }: { slots: TopFiveSlots }) {
   const { tiles, reloadTiles } = useCardTiles(slots);
   const [isSharing, setIsSharing] = useState(false);
   const captureTarget = useRef<View>(null);
-  const cardLabel = label || t('topFive.defaultLabel');
+  const cardLabel = truncateText(label, TEXT_LIMITS.topFiveLabel) || t('topFive.defaultLabel');
 
   async function shareCard() {
     Keyboard.dismiss();

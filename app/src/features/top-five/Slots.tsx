@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSeriesDisplay } from '../../data/hooks/use-series.ts';
 import { playTapHaptic } from '../../platform/haptics.ts';
 import { Cover, COVER_ASPECT_RATIO } from '../../ui/Cover.tsx';
 import { createStyles } from '../../ui/create-styles.ts';
@@ -10,8 +9,10 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useTitledSeries } from '../series/use-titled-series.ts';
 
-export const DRAG_ACTIVATION_DELAY_MS = 300;
+const LONG_PRESS_DELAY_MS = 300;
+export const DRAG_ACTIVATION_DELAY_MS = LONG_PRESS_DELAY_MS + 50;
 
 interface SlotProps {
   rank: number;
@@ -31,7 +32,7 @@ function SlotButton({
       label={label}
       onPress={onPress}
       onLongPress={playTapHaptic}
-      delayLongPress={DRAG_ACTIVATION_DELAY_MS - 100}
+      delayLongPress={LONG_PRESS_DELAY_MS}
     >
       {children}
       <View style={styles.rank}>
@@ -43,12 +44,12 @@ function SlotButton({
 
 export function useSlotLabel(rank: number, seriesId: string): string {
   const { t } = useTranslation();
-  const { title } = useSeriesDisplay(seriesId);
-  return t('topFive.filledSlot', { rank, title: title || t('common.unknownSeries') });
+  const { title } = useTitledSeries(seriesId);
+  return t('topFive.filledSlot', { rank, title });
 }
 
 export function FilledSlot({ seriesId, ...slot }: SlotProps & { seriesId: string }) {
-  const series = useSeriesDisplay(seriesId);
+  const series = useTitledSeries(seriesId);
   const label = useSlotLabel(slot.rank, seriesId);
   return (
     <SlotButton label={label} {...slot}>

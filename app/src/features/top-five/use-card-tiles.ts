@@ -1,4 +1,3 @@
-import type { Series } from '@tracker/core/catalogue/series';
 import { createSeriesDisplay } from '@tracker/core/library/series-display';
 import type { TopFiveSlots } from '@tracker/core/profile/top-five';
 import type { ImageRef } from 'expo-image';
@@ -35,8 +34,7 @@ export function useCardTiles(slots: TopFiveSlots) {
   // On a new device a series can arrive after its entry; the tiles are then loaded again.
   const knownSeriesCount = useStore(
     runtime.catalogue.seriesStore,
-    (seriesById: ReadonlyMap<string, Series>) =>
-      slots.filter((id) => id && seriesById.has(id)).length,
+    (seriesById) => slots.filter((id) => id && seriesById.has(id)).length,
   );
   const requestKey = JSON.stringify([slots, knownSeriesCount, retryCount]);
   const [result, setResult] = useState<{ requestKey: string; tiles: (CardTile | null)[] }>();

@@ -11,7 +11,8 @@ export function useLabelDraft() {
   const navigation = useNavigation();
   const runAction = useLibraryAction();
   const savedLabel = useProfile().topFiveLabel;
-  const [draft, setDraft] = useState(savedLabel);
+  const [typedText, setDraft] = useState<string | null>(null);
+  const draft = typedText ?? savedLabel;
   const label = sanitizeText(draft).replace(/\s+/g, ' ');
   const isValid = isWithinLength(label, TEXT_LIMITS.topFiveLabel);
 

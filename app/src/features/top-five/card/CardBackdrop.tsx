@@ -10,7 +10,8 @@ import { BANNER_BOX, CARD_SIZE, FOOTER_BOX, getBoxStyle } from './layout.ts';
 const { width, height } = CARD_SIZE;
 const PANEL_EDGE_PATH = `M0 ${BANNER_BOX.height}l${width}-38`;
 const PANEL_PATH = `${PANEL_EDGE_PATH}V${height}H0z`;
-const FOOTER_PATH = `M0 ${FOOTER_BOX.top - 8}H${width}V${height}H0z`;
+const FOOTER_EDGE_PATH = `M0 ${FOOTER_BOX.top - 12}H${width}`;
+const FOOTER_PATH = `${FOOTER_EDGE_PATH}V${height}H0z`;
 
 /** The reader's banner above a slanted comic panel in its colours. */
 export function CardBackdrop({ bannerId, scale }: { bannerId: BannerId; scale: number }) {
@@ -32,7 +33,8 @@ export function CardBackdrop({ bannerId, scale }: { bannerId: BannerId; scale: n
               fillOpacity={0.07}
             />
           </Clip>
-          <Path d={FOOTER_PATH} fill={DARK_COLORS.background} fillOpacity={0.8} />
+          <Path d={FOOTER_PATH} fill={dark} />
+          <Stroke d={FOOTER_EDGE_PATH} color={bright} width={2} strokeOpacity={0.35} />
           <Stroke d={PANEL_EDGE_PATH} color={DARK_COLORS.text} width={8} />
         </Svg>
       </View>

@@ -7,7 +7,7 @@ import { CardText } from './CardText.tsx';
 import { getBoxStyle, LABEL_BOX } from './layout.ts';
 
 const MAX_FONT_SIZE = 72;
-const MIN_FONT_SIZE = 42;
+const MIN_FONT_SIZE = 36;
 /** The font size at which one average character would fill a line. */
 const LINE_CAPACITY = 1_240;
 

@@ -1,5 +1,6 @@
+import { hasCjkCharacter } from '@tracker/core/search/fold';
 import { useState } from 'react';
-import { Text } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 import { FONTS } from '../../../ui/theme.ts';
 
 const LINE_HEIGHT_RATIO = 1.25;
@@ -19,6 +20,10 @@ interface CardTextProps {
 function ShrinkingText({ text, font, size, color, maxHeight = Infinity }: CardTextProps) {
   const [fitRatio, setFitRatio] = useState(1);
   const fontSize = size * fitRatio;
+  // The app's fonts lack Hangul and many ideographs, and would fall back to a thin weight.
+  const typeface: TextStyle = hasCjkCharacter(text)
+    ? { fontWeight: '900' }
+    : { fontFamily: FONTS[font] };
   return (
     <Text
       allowFontScaling={false}
@@ -26,7 +31,7 @@ function ShrinkingText({ text, font, size, color, maxHeight = Infinity }: CardTe
         if (layout.height > maxHeight && fitRatio > MIN_FIT_RATIO)
           setFitRatio(fitRatio * SHRINK_RATIO);
       }}
-      style={{ color, fontFamily: FONTS[font], fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+      style={[{ color, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }, typeface]}
     >
       {text}
     </Text>

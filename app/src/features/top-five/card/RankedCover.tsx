@@ -47,18 +47,31 @@ interface RankedCoverProps {
 export function RankedCover({ rank, tile, box, palette, scale }: RankedCoverProps) {
   const { badgeSize, font, fontSize, captionHeight, maxCharacters } =
     rank === 1 ? FIRST_RANK_STYLE : OTHER_RANK_STYLE;
-  const bottom = box.top + box.height;
   const coverStyle = getBoxStyle(box, scale);
   const badgeBox = {
     left: box.left - 12,
-    top: bottom - badgeSize - 14,
+    top: box.top + 14,
     width: badgeSize,
     height: badgeSize,
   };
-  const captionBox = { ...box, top: bottom + 8, height: captionHeight };
+  const captionBox = { ...box, top: box.top + box.height + 8, height: captionHeight };
   return (
     <>
-      <View style={[coverStyle, styles.cover, { borderRadius: 20 * scale }]}>
+      <View
+        style={[
+          coverStyle,
+          styles.cover,
+          { borderRadius: 20 * scale, backgroundColor: palette.dark },
+        ]}
+      >
+        {!tile && (
+          <View
+            style={[
+              styles.blankOutline,
+              { borderRadius: 20 * scale, borderWidth: 3 * scale, borderColor: palette.bright },
+            ]}
+          />
+        )}
         {tile?.cover && (
           <Image
             source={tile.cover}
@@ -122,7 +135,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: DARK_COLORS.surface,
   },
+  blankOutline: { position: 'absolute', inset: 0, opacity: 0.35 },
   badge: { alignItems: 'center', justifyContent: 'center', transform: [{ rotate: '-6deg' }] },
 });

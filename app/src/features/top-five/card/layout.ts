@@ -9,7 +9,7 @@ export interface Box {
 }
 
 export const BANNER_BOX: Box = { left: 0, top: 0, width: 1080, height: 405 };
-export const LABEL_BOX: Box = { left: 60, top: 290, width: 960, height: 150 };
+export const LABEL_BOX: Box = { left: 60, top: 282, width: 960, height: 150 };
 export const FOOTER_BOX: Box = { left: 60, top: 1236, width: 960, height: 100 };
 
 /** The covers, by rank. */

@@ -15,7 +15,7 @@ import { Backdrop, Clip, Glow, GradientPath, Stroke } from '../Paints.tsx';
 
 const INK = '#1B0C14';
 const PAPER = '#FFF1DC';
-const GUTTERS_PATH = 'M302-10L228 310M632-10L558 310M-10 190L267 142';
+const GUTTERS_PATH = 'M302-10L228 310M596-10L522 310M-10 190L267 142';
 
 export function ChapterOne() {
   const burstPath = repeatPath(28, (index) => {
@@ -25,14 +25,14 @@ export function ChapterOne() {
   return (
     <>
       <Backdrop colors={['#D92F1E', '#FF5A3C', '#FF9A52', '#FFD58A']} />
-      <Glow x={435} y={170} radius={190} color="#FFF0B8" />
+      <Glow x={412} y={170} radius={190} color="#FFF0B8" />
       <Path d={buildCloudBankPath(3, 130, 78)} fill={PAPER} fillOpacity={0.5} />
       <GradientPath d={buildRidgePath(4, 262, 74)} colors={['#E8492F', '#FF9A5E']} />
       <GradientPath d={buildRidgePath(9, 296, 66)} colors={['#8E1B26', '#D23A2A']} />
       <Path d={buildHalftonePath([220, 216, 380, 84], 11)} fill={INK} fillOpacity={0.28} />
-      <Birds seed={2} count={5} color={INK} bounds={[315, 70, 90, 60]} />
-      <Path d="M372 300l22-26-8-14 10-10-14-12 34-5h44l34 10 26 20 44 14 16 23z" fill={INK} />
-      <Hero x={436} y={235} scale={1.45} color={INK} />
+      <Birds seed={2} count={5} color={INK} bounds={[305, 56, 90, 50]} />
+      <Path d="M348 300l22-26-8-14 10-10-14-12 34-5h44l34 10 26 20 44 14 16 23z" fill={INK} />
+      <Hero x={412} y={235} scale={1.45} color={INK} />
 
       <Clip d="M0 0H300L267 142 0 188z">
         <Backdrop colors={['#171233', '#5A2860', '#5A2860']} />
@@ -59,18 +59,18 @@ export function ChapterOne() {
         />
       </Clip>
 
-      <Clip d="M630 0H800V300H560z">
+      <Clip d="M594 0H800V300H524z">
         <Backdrop colors={['#171233', '#3A1840']} />
         <Path
-          d={buildFocusLinesPath(70, 62, 220)}
-          transform={formatTransform(672, 176)}
+          d={buildFocusLinesPath(70, 56, 260)}
+          transform={formatTransform(636, 170)}
           fill={PAPER}
           fillOpacity={0.75}
         />
-        <Path d={`${burstPath}z`} transform={formatTransform(672, 176, 1.1)} fill={PAPER} />
+        <Path d={`${burstPath}z`} transform={formatTransform(636, 170)} fill={PAPER} />
         <Path
           d="M-17-22h13l-3 28h-8zM-16 11h10v10h-10zM4-22h13L14 6H6zM5 11h10v10H5z"
-          transform={formatTransform(672, 176, 1, 8)}
+          transform={formatTransform(636, 170, 1, 8)}
           fill="#F0452B"
         />
       </Clip>
