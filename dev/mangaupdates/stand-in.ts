@@ -88,6 +88,7 @@ export async function createMangaUpdatesStandIn({
   return {
     settings: catalogue.kind === 'live' ? {} : standInSettings,
     createServices: createCatalogueServices,
+    countSeries: () => linesById.size,
 
     /** Adds a series to the source, or replaces the one with the same `muId`. */
     putSeries(line: CatalogueLineInput): void {

@@ -20,7 +20,8 @@ export const coversPlugin: FeaturePlugin = async (app, { context }) => {
     },
     async ({ params, query }, reply) => {
       // Any origin may read the pixels: the top 5 card draws covers to a canvas.
-      reply.header('access-control-allow-origin', '*');
+      // Without `Vary: Origin`, that request reuses the response that was cached for an image.
+      reply.header('access-control-allow-origin', '*').removeHeader('vary');
       const image = await readCover(context, Number(params.id), query.size);
       if (!image) throw new HttpError(404, 'not_found', `No cover for series ${params.id}`);
       return reply

@@ -1,13 +1,14 @@
 import { feedPageSchema, type FeedPage } from '@tracker/core/api/catalogue';
 import { readSnapshotPages } from '@tracker/core/catalogue/snapshot-archive';
+import type { DeviceServices } from '../../platform/device-services.ts';
 import type { ApiClient } from '../api/client.ts';
 import type { Catalogue } from './catalogue.ts';
 import type { CatalogueSnapshot } from './snapshot.ts';
 
-export interface DownloadDependencies {
+interface DownloadDependencies {
   catalogue: Catalogue;
   api: ApiClient;
-  services: { catalogueSnapshot: CatalogueSnapshot | null };
+  services: DeviceServices & { catalogueSnapshot?: CatalogueSnapshot | null };
 }
 
 /** Saves the pages after the device's cursor, so an interrupted installation resumes. */
