@@ -1,5 +1,5 @@
 import { listSeriesNames, type Series } from '@tracker/core/catalogue/series';
-import { groupBy } from '@tracker/core/import/group-by';
+import { groupBy } from '@tracker/core/group-by';
 import type { CatalogueLookup } from '@tracker/core/import/match-rows';
 import { createNameKey } from '@tracker/core/search/fold';
 import { CommandError } from '@tracker/server/command-error';

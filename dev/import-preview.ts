@@ -19,6 +19,7 @@ import { isBackup, parseImportFile, wrapBlob } from '@tracker/core/import/read-f
 import { getRowStatus, type RawList } from '@tracker/core/import/rows';
 import { getChapter, listEntries } from '@tracker/core/library/selectors';
 import { EMPTY_LIBRARY, replaceRows } from '@tracker/core/library/state';
+import { ignoreProgress } from '@tracker/core/progress';
 import { mergeChanges } from '@tracker/core/sync/merge-changes';
 import { isCustomSeriesId, READING_STATUSES } from '@tracker/core/sync/values';
 import { CommandError } from '@tracker/server/command-error';
@@ -38,8 +39,6 @@ const argumentsSchema = z.object({
 });
 
 const { t } = createI18n('en');
-
-function ignoreProgress(): void {}
 
 function parseArguments(): { filePath: string; options: ReadOptions } {
   const stringOption = { type: 'string' } as const;

@@ -1,3 +1,4 @@
+import { openRuntime } from '@tracker/app/src/data/runtime.ts';
 import { resumeHeldEntries } from '@tracker/core/import/held-entries';
 import { importRows } from '@tracker/core/import/import-action';
 import { incrementChapter } from '@tracker/core/library/actions/chapters';
@@ -39,6 +40,14 @@ test('status, chapter, rating, notes and dates carry over', async () => {
     updatedAt: getLocalNoon(2024, 5, 6),
   });
   expect(listNotes(phone.library.getState(), LEDGER.id)).toMatchObject([{ text: 'Great end' }]);
+});
+
+test('a row without a date does not sort before the dated ones', async () => {
+  const phone = await openImportPhone();
+
+  await phone.importContent(MIXED_XML);
+
+  expect(phone.listLibrary()[1].updatedAt).toBe(getLocalNoon(2024, 5, 6));
 });
 
 test('a preview writes nothing', async () => {
@@ -89,6 +98,14 @@ describe('a second import', () => {
     await phone.importContent(MIXED_XML);
 
     expect(await phone.library.exportRows()).toEqual(rowsBefore);
+  });
+
+  test('respects a match that the reader rejected', async () => {
+    const phone = await openImportPhone();
+    await phone.library.runAction(addEntries([{ seriesId: LEDGER.id }]));
+    await phone.importContent('Crimson Ledger ch 4', { choices: new Map([[0, null]]) });
+
+    expect((await phone.previewContent('Crimson Ledger ch 4')).updatedCount).toBe(0);
   });
 
   test('from another tracker finds a custom series by a shared id', async () => {
@@ -274,6 +291,18 @@ test("an import past the account's row limits is refused whole", async () => {
 
   await expect(phone.library.runAction(action)).rejects.toMatchObject({ code: 'account_full' });
   expect(phone.listLibrary()).toEqual([]);
+});
+
+test('an import of several batches stores every row', async () => {
+  const phone = await openImportPhone();
+  const chapters = Array.from({ length: 1_500 }, (_, index) => index + 1);
+
+  await phone.importContent(
+    buildMalXml(chapters.map((chapter) => ({ title: `Manga ${chapter}`, chapter }))),
+  );
+
+  expect(phone.listLibrary().map((entry) => entry.chapter)).toEqual(chapters);
+  expect((await openRuntime(phone.services)).library.getState()).toEqual(phone.library.getState());
 });
 
 test('a failed write stores nothing and returns to the preview', async () => {

@@ -9,6 +9,12 @@ test.each([
   'Crimson Ledger : chapitre 120',
   'Crimson Ledger — Épisode 120',
   'Crimson Ledger c120',
+  'Crimson Ledger E120',
+  'Crimson Ledger...120',
+  'Crimson Ledger => 120',
+  'Crimson Ledger 120 ✅',
+  'Crimson Ledger (ch ~120)',
+  '"Crimson Ledger",120',
   'Crimson Ledger 120',
   'Crimson Ledger-120',
   'Crimson Ledger #120',
@@ -71,6 +77,24 @@ test('a status heading applies until the next heading', async () => {
   );
 
   expect(rows.map((row) => row.status)).toEqual(['on_hold', 'dropped', 'completed', null]);
+});
+
+test('a title that is also a status name is not a heading in the middle of a list', async () => {
+  const { rows } = await readRows('Ash\nAbandoned\nSalt');
+
+  expect(rows.map((row) => row.status)).toEqual([null, null, null]);
+});
+
+test.each(['abc', '-3', '1e99'])('the chapter %j is refused', async (value) => {
+  expect((await readRows(`Ash - ch ${value}`)).refused).toMatchObject([
+    { code: 'invalid_chapter', value },
+  ]);
+});
+
+test('a line with two series is refused', async () => {
+  expect((await readRows('Ash - ch 5, Salt - ch 9')).refused).toMatchObject([
+    { code: 'several_chapters' },
+  ]);
 });
 
 test('another heading is reported and not imported', async () => {

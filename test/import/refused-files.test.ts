@@ -1,9 +1,10 @@
 import { gzipSync } from 'node:zlib';
 import { IMPORT_LIMITS } from '@tracker/core/import/limits';
 import { parseImportFile } from '@tracker/core/import/read-file';
+import { ignoreProgress } from '@tracker/core/progress';
 import { expect, test, vi } from 'vitest';
 import { buildAniListJson, buildMalXml, buildMihonBackup, encodeProtobuf } from './sample-files.ts';
-import { ignoreProgress, openImportPhone, readRows } from './support.ts';
+import { openImportPhone, readRows } from './support.ts';
 
 const MAL_XML = buildMalXml([{ title: 'Ash' }, { title: 'Salt' }]);
 const createBytes = (text) => Buffer.from(text, 'latin1');

@@ -87,6 +87,10 @@ test('a scale in the header is used', async () => {
   expect((await readRows('Titre;Note /20\nAsh;8')).rows[0].rating).toBe(2);
 });
 
+test('a row of totals does not change the rating scale', async () => {
+  expect((await readRows('Title,Rating\nAsh,4\nSalt,5\nTotal,9')).rows[0].rating).toBe(4);
+});
+
 test('the reader can correct the inferred rating scale', async () => {
   expect((await readRows('Title,Score\nAsh,4', { ratingScale: 10 })).rows[0].rating).toBe(2);
 });

@@ -4,11 +4,10 @@ import { interpretRows } from '@tracker/core/import/interpret-rows';
 import { previewImport } from '@tracker/core/import/preview-import';
 import { parseImportFile } from '@tracker/core/import/read-file';
 import { getChapter, listEntries } from '@tracker/core/library/selectors';
+import { ignoreProgress } from '@tracker/core/progress';
 import { buildSeries } from '../support/build-series.ts';
 import { openTestPhone } from '../support/phone.ts';
 import { createFile } from './sample-files.ts';
-
-export function ignoreProgress() {}
 
 /** Parses and interprets `content` without a catalogue. */
 export async function readRows(content, options = {}) {

@@ -2,7 +2,7 @@ import { inferConventions, type OpenQuestions, type ReadOptions } from './conven
 import { interpretRows } from './interpret-rows.ts';
 import { matchRows, type CatalogueLookup, type RowMatch } from './match-rows.ts';
 import { ImportFileError, type RefusalCode, type RowProblem } from './problems.ts';
-import { scaleProgress, type ReportProgress } from './progress.ts';
+import { scaleProgress, type ReportProgress } from '../progress.ts';
 import { isTypedFormat, type RawList } from './rows.ts';
 import { suggestCloseSpellings } from './suggest-spellings.ts';
 

@@ -1,9 +1,9 @@
-import { findEntry } from '../library/selectors.ts';
 import type { LibraryState } from '../library/state.ts';
 import { createCustomSeriesId, isCustomSeriesId } from '../sync/values.ts';
 import { createCustomSeriesIndex, type CustomTarget } from './custom-series-index.ts';
 import type { RowMatch } from './match-rows.ts';
 import type { ImportRow } from './rows.ts';
+import { findMangaUpdatesId } from './source-ids.ts';
 
 export type RowOutcome = 'matched' | 'review' | 'custom' | 'merged';
 
@@ -19,6 +19,20 @@ export interface AssignedRow {
   seriesId: string;
   /** The custom series itself, or the record that redirects this row to a chosen series. */
   customTarget?: CustomTarget;
+}
+
+function getOutcome(seriesId: string, needsReview: boolean, isDuplicate: boolean): RowOutcome {
+  if (needsReview) return 'review';
+  if (isDuplicate) return 'merged';
+  return isCustomSeriesId(seriesId) ? 'custom' : 'matched';
+}
+
+/** True if the reader already tracks the row as `target`, so that it is not added a second time. */
+function isTrackedAs({ row, seriesId }: RowMatch, target?: CustomTarget): boolean {
+  if (!target?.isActive) return false;
+  // A MangaUpdates id outweighs a shared title.
+  const isMatchedById = findMangaUpdatesId(row.sourceIds) === seriesId;
+  return !isMatchedById || findMangaUpdatesId(target.sourceIds) === seriesId;
 }
 
 /** Decides which library entry each row belongs to. */
@@ -54,9 +68,9 @@ export function assignRows(
         customTarget: isRemembered ? undefined : createTarget(row),
       };
     }
-    // A series that the reader already tracks as a custom series is not added a second time.
-    const isCatalogueEntry = seriesId && (!known?.isActive || findEntry(state, seriesId));
-    return isCatalogueEntry ? { row, seriesId } : assignToCustomSeries(row, known);
+    return seriesId && !isTrackedAs(match, known)
+      ? { row, seriesId }
+      : assignToCustomSeries(row, known);
   }
 
   const assignedIds = new Set<string>();
@@ -72,10 +86,4 @@ export function assignRows(
       outcome: getOutcome(assignment.seriesId, needsReview, isDuplicate),
     };
   });
-}
-
-function getOutcome(seriesId: string, needsReview: boolean, isDuplicate: boolean): RowOutcome {
-  if (needsReview) return 'review';
-  if (isDuplicate) return 'merged';
-  return isCustomSeriesId(seriesId) ? 'custom' : 'matched';
 }

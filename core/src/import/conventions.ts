@@ -65,9 +65,11 @@ function inferDateOrders(list: RawList, options: ReadOptions) {
 }
 
 export function inferConventions(list: RawList, options: ReadOptions): Conventions {
-  const ratingScale = inferRatingScale(list, options);
-  const dateOrders = inferDateOrders(list, options);
-  const rowCount = list.rows.filter((row) => row.title && !row.status && !row.refusal).length;
+  // The values of a refused row, such as a row of totals, say nothing about the others.
+  const rows = list.rows.filter((row) => row.title && !row.refusal);
+  const ratingScale = inferRatingScale({ ...list, rows }, options);
+  const dateOrders = inferDateOrders({ ...list, rows }, options);
+  const rowCount = rows.filter((row) => !row.status).length;
   return {
     defaultStatus: options.defaultStatus ?? null,
     ratingScale: ratingScale.value,

@@ -1,7 +1,7 @@
 import { Gunzip } from 'fflate';
 import { IMPORT_LIMITS } from './limits.ts';
 import { ImportFileError } from './problems.ts';
-import type { ReportProgress } from './progress.ts';
+import type { ReportProgress } from '../progress.ts';
 
 // Deflate expands at most 1,032 times, so one chunk gives at most 17 MB.
 const CHUNK_BYTES = 16 * 1024;

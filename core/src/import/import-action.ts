@@ -3,7 +3,7 @@ import type { LibraryState } from '../library/state.ts';
 import { ACCOUNT_ROW_LIMITS } from '../limits.ts';
 import { RECORD_KINDS } from '../sync/records.ts';
 import type { AssignedRow } from './assign-rows.ts';
-import { groupBy } from './group-by.ts';
+import { groupBy } from '../group-by.ts';
 import { changesEntry, planImport, type EntryPlan, type ImportRequest } from './plan-import.ts';
 import { ImportFileError } from './problems.ts';
 import { formatImportKey } from './source-ids.ts';
@@ -35,12 +35,17 @@ function getReadTime({ row }: EntryPlan, now: number): number {
   return Math.min(row.lastReadAt ?? row.startedAt ?? now, now);
 }
 
-function createEntryPatch(entry: EntryPlan, now: number): RecordPatch {
+/** A new entry without a date gets `oldestReadTime`, so that it sorts after the dated ones. */
+function createEntryPatch(entry: EntryPlan, now: number, oldestReadTime: number): RecordPatch {
   const { seriesId, row, existing, raisesChapter } = entry;
   const fields = { ...entry.fields, removed: false };
   const readTime = getReadTime(entry, now);
-  if (!existing) fields.addedAt = Math.min(row.startedAt ?? readTime, readTime);
-  if (!existing || raisesChapter) fields.updatedAt = Math.max(readTime, existing?.updatedAt ?? 0);
+  if (!existing) {
+    fields.addedAt = Math.min(row.startedAt ?? readTime, readTime);
+    fields.updatedAt = row.lastReadAt || row.startedAt ? readTime : oldestReadTime;
+  } else if (raisesChapter) {
+    fields.updatedAt = Math.max(readTime, existing.updatedAt);
+  }
   if (existing?.notifyAtChapter && fields.status) fields.notifyAtChapter = null;
   return { kind: 'entries', id: seriesId, fields };
 }
@@ -78,9 +83,13 @@ export function importRows(request: ImportRequest, storedEventCount: number): Li
   return (state, context) => {
     const { rows, entries } = planImport(state, request, context.createId);
     const changedEntries = entries.filter(changesEntry);
+    const oldestReadTime = entries.reduce(
+      (oldest, entry) => Math.min(oldest, getReadTime(entry, context.now)),
+      context.now,
+    );
     const patches = [
       ...createCustomSeriesPatches(rows),
-      ...changedEntries.map((entry) => createEntryPatch(entry, context.now)),
+      ...changedEntries.map((entry) => createEntryPatch(entry, context.now, oldestReadTime)),
       ...changedEntries.flatMap((entry) => createNotePatches(entry, context)),
     ];
     const chapterChanges = changedEntries

@@ -8,7 +8,7 @@ import { parseRating } from './fields/rating.ts';
 import { parseStatus } from './fields/status.ts';
 import { createTitleKey, normalizeTitle, normalizeValue } from './fields/text.ts';
 import type { RefusalCode, RowProblem, WarningCode } from './problems.ts';
-import { forEachBatch, type ReportProgress } from './progress.ts';
+import { forEachBatch, type ReportProgress } from '../progress.ts';
 import type { ImportRow, RawRow } from './rows.ts';
 
 const MAX_EXCERPT_LENGTH = 80;

@@ -1,8 +1,8 @@
 import { listSeriesNames, type Series } from '../catalogue/series.ts';
 import { createNameKey } from '../search/fold.ts';
-import { groupBy } from './group-by.ts';
+import { groupBy } from '../group-by.ts';
 import { findCertainMatch, type Candidate } from './match-certainty.ts';
-import { forEachBatch, type ReportProgress } from './progress.ts';
+import { forEachBatch, type ReportProgress } from '../progress.ts';
 import type { ImportRow, ListFormat } from './rows.ts';
 import { findMangaUpdatesId, haveConflictingIds } from './source-ids.ts';
 
@@ -48,7 +48,9 @@ function createCandidateIndex(lookup: CatalogueLookup) {
         ...rows.flatMap((row) => findMangaUpdatesId(row.sourceIds) ?? []),
       ]);
       const newIds = [...ids].filter((id) => !seriesById.has(id));
-      for (const series of await lookup.readSeries(newIds)) addSeries(series);
+      for (const series of await lookup.readSeries(newIds)) {
+        if (!series.hidden) addSeries(series);
+      }
     },
 
     findSeries: (id: string) => seriesById.get(id),

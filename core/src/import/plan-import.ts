@@ -4,7 +4,7 @@ import { FREE_PLAN_LIMITS } from '../limits.ts';
 import type { Plan } from '../plan.ts';
 import type { Entry, FieldsOf } from '../sync/records.ts';
 import { assignRows, type AssignedRow, type SeriesChoices } from './assign-rows.ts';
-import { groupBy } from './group-by.ts';
+import { groupBy } from '../group-by.ts';
 import type { RowMatch } from './match-rows.ts';
 import { getRowStatus, type ImportRow } from './rows.ts';
 

@@ -42,6 +42,7 @@ export function assertRowCount(rowCount: number): void {
 export type RefusalCode =
   | 'no_title'
   | 'title_too_long'
+  | 'line_too_long'
   | 'invalid_chapter'
   | 'ambiguous_chapter'
   | 'several_chapters'

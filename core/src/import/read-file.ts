@@ -14,7 +14,7 @@ import { parseTable } from './formats/table.ts';
 import { decompressGzip, isGzip } from './gunzip.ts';
 import { IMPORT_LIMITS } from './limits.ts';
 import { ImportFileError } from './problems.ts';
-import { scaleProgress, type ReportProgress } from './progress.ts';
+import { scaleProgress, type ReportProgress } from '../progress.ts';
 import type { RawList } from './rows.ts';
 
 /** A file that is read on demand, so that an oversized one is refused without loading it. */

@@ -1,7 +1,7 @@
 import { createNameKey } from '../search/fold.ts';
 import { findTypoMatchEnd, getMaxTypoCount } from '../search/typos.ts';
 import type { CatalogueLookup, RowMatch } from './match-rows.ts';
-import type { ReportProgress } from './progress.ts';
+import type { ReportProgress } from '../progress.ts';
 
 /** Each search scans every name in the catalogue. */
 const MAX_SEARCH_COUNT = 50;

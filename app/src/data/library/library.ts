@@ -1,9 +1,9 @@
-import { createChangeSet } from '@tracker/core/library/create-change-set';
+import { createChangeSetInBatches, invertEditInBatches } from '@tracker/core/library/batched-edit';
 import type { LibraryAction } from '@tracker/core/library/edit';
-import { invertEdit } from '@tracker/core/library/invert-edit';
 import { findExceededLimit, type PlanLimit } from '@tracker/core/library/plan-limits';
 import type { LibraryState } from '@tracker/core/library/state';
 import { getPlan, type Plan } from '@tracker/core/plan';
+import { ignoreProgress, scaleProgress, type ReportProgress } from '@tracker/core/progress';
 import { countRows, ROW_KINDS, type ChangeSet } from '@tracker/core/sync/change-set';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceServices } from '../../platform/device-services.ts';
@@ -14,7 +14,7 @@ import { computeMerge, writeMerge, type LibraryStorage } from './storage.ts';
 import { readAllRows } from './tables.ts';
 
 export type ActionResult =
-  | { outcome: 'committed'; undo: () => Promise<ActionResult> }
+  | { outcome: 'committed'; undo: (reportProgress?: ReportProgress) => Promise<ActionResult> }
   | { outcome: 'blocked'; limit: PlanLimit };
 
 export type Library = ReturnType<typeof createLibrary>;
@@ -37,31 +37,62 @@ export function createLibrary(
     return getPlan(checkpointStore.getState().proExpiresAt, getCorrectedTime());
   }
 
-  async function commitAction(action: LibraryAction, plan: Plan): Promise<ActionResult> {
+  async function commitAction(
+    action: LibraryAction,
+    plan: Plan,
+    reportProgress: ReportProgress,
+  ): Promise<ActionResult> {
     const before = stateStore.getState();
     const context = { now: getCorrectedTime(), createId: device.createId };
     const edit = action(before, context);
-    const merge = await computeMerge(database, before, createChangeSet(before, edit, context));
+    const changes = await createChangeSetInBatches(
+      before,
+      edit,
+      context,
+      scaleProgress(reportProgress, 0, 0.3),
+    );
+    const merge = await computeMerge(
+      database,
+      before,
+      changes,
+      scaleProgress(reportProgress, 0.3, 0.5),
+    );
     const after = merge.state;
 
     const limit = findExceededLimit(before, after, merge.changes, plan);
     if (limit) return { outcome: 'blocked', limit };
 
     if (countRows(merge.changes) > 0) {
-      await runTransaction(database, () => writeMerge(database, merge));
+      await runTransaction(database, () =>
+        writeMerge(database, merge, scaleProgress(reportProgress, 0.5, 1)),
+      );
       stateStore.setState(after, true);
       lastActionStore.setState({ before, after }, true);
       onCommit();
     }
-    const inverse: LibraryAction = (current) => invertEdit(edit, { before, after, current });
-    // Undo returns to a state that the reader already had, so the free limits do not apply.
-    return { outcome: 'committed', undo: () => enqueueTask(() => commitAction(inverse, 'pro')) };
+    const undo = (reportUndoProgress = ignoreProgress) =>
+      enqueueTask(async () => {
+        const history = { before, after, current: stateStore.getState() };
+        const inverse = await invertEditInBatches(
+          edit,
+          history,
+          scaleProgress(reportUndoProgress, 0, 0.2),
+        );
+        // Undo returns to a state that the reader already had, so the free limits do not apply.
+        return commitAction(inverse, 'pro', scaleProgress(reportUndoProgress, 0.2, 1));
+      });
+    return { outcome: 'committed', undo };
   }
 
-  async function commitBackup(backup: ChangeSet): Promise<void> {
-    const merge = await computeMerge(database, stateStore.getState(), backup);
+  async function commitBackup(backup: ChangeSet, reportProgress: ReportProgress): Promise<void> {
+    const merge = await computeMerge(
+      database,
+      stateStore.getState(),
+      backup,
+      scaleProgress(reportProgress, 0, 0.4),
+    );
     await runTransaction(database, async () => {
-      await writeMerge(database, merge);
+      await writeMerge(database, merge, scaleProgress(reportProgress, 0.4, 1));
       if (checkpointStore.getState().clockOffset === null) {
         await recordRestoredStamps(database, backup);
       }
@@ -79,11 +110,16 @@ export function createLibrary(
     getTime: getCorrectedTime,
     getPlan: getCurrentPlan,
 
-    /** Commits `action` in one transaction. Rejects, with nothing changed, if the write fails. */
-    runAction: (action: LibraryAction) => enqueueTask(() => commitAction(action, getCurrentPlan())),
+    /**
+     * Commits `action` in one transaction. Rejects, with nothing changed, if the write fails.
+     * A large action passes `reportProgress`, which is awaited between batches of rows.
+     */
+    runAction: (action: LibraryAction, reportProgress = ignoreProgress) =>
+      enqueueTask(() => commitAction(action, getCurrentPlan(), reportProgress)),
 
     /** Merges already stamped rows as a sync does, whatever the plan. */
-    restoreBackup: (backup: ChangeSet) => enqueueTask(() => commitBackup(backup)),
+    restoreBackup: (backup: ChangeSet, reportProgress = ignoreProgress) =>
+      enqueueTask(() => commitBackup(backup, reportProgress)),
 
     /** Every record and event, removal markers included. */
     exportRows: () => enqueueTask(() => readAllRows(database, ROW_KINDS)),

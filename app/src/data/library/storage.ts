@@ -1,10 +1,12 @@
 import type { SyncCursor } from '@tracker/core/api/sync';
 import { mergeRedirectedEntries } from '@tracker/core/library/redirects';
 import { EMPTY_LIBRARY, replaceRows, type LibraryState } from '@tracker/core/library/state';
-import { ROW_KINDS, type ChangeSet } from '@tracker/core/sync/change-set';
+import type { ReportProgress } from '@tracker/core/progress';
+import { countRows, ROW_KINDS, type ChangeSet } from '@tracker/core/sync/change-set';
 import { listReferencedEventIds, type ChapterProgress } from '@tracker/core/sync/chapter-progress';
 import { mergeChanges } from '@tracker/core/sync/merge-changes';
 import { RECORD_KINDS } from '@tracker/core/sync/records';
+import { appendChanges, splitChangeSet } from '@tracker/core/sync/split-change-set';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SqlDatabase } from '../../platform/sql-database.ts';
 import { openConnection, runTransaction, type Connection } from '../sqlite/connection.ts';
@@ -39,6 +41,7 @@ export interface PendingMerge {
   progress: ChapterProgress[];
 }
 
+const WRITE_BATCH_SIZE = 1_000;
 const CHECKPOINT_KEY = 'checkpoint';
 const EMPTY_CHECKPOINT: SyncCheckpoint = { cursor: null, clockOffset: null, proExpiresAt: null };
 
@@ -56,14 +59,24 @@ export async function openLibraryStorage(database: SqlDatabase): Promise<Library
   };
 }
 
+/** With `reportProgress` it works in batches; without, in as few statements as possible. */
 export async function computeMerge(
   database: SqlDatabase,
   state: LibraryState,
   incoming: ChangeSet,
+  reportProgress?: ReportProgress,
 ): Promise<PendingMerge> {
-  const eventIds = listReferencedEventIds(incoming.events ?? []);
-  const seriesIdByEventId = await readSeriesIdsOfEvents(database, eventIds);
-  const { changes, progress } = mergeChanges({ ...state, seriesIdByEventId }, incoming);
+  const changes: ChangeSet = {};
+  const progress: ChapterProgress[] = [];
+  const parts = reportProgress ? splitChangeSet(incoming) : [incoming];
+  for (const [partIndex, part] of parts.entries()) {
+    await reportProgress?.(partIndex / parts.length);
+    const eventIds = listReferencedEventIds(part.events ?? []);
+    const seriesIdByEventId = await readSeriesIdsOfEvents(database, eventIds);
+    const merged = mergeChanges({ ...state, seriesIdByEventId }, part);
+    appendChanges(changes, merged.changes);
+    progress.push(...merged.progress);
+  }
   const mergedState = replaceRows(state, changes, progress);
 
   const redirectTargets = mergeRedirectedEntries(mergedState);
@@ -75,9 +88,24 @@ export async function computeMerge(
   };
 }
 
-export async function writeMerge(database: SqlDatabase, merge: PendingMerge): Promise<void> {
-  for (const kind of ROW_KINDS) await upsertRows(database, kind, merge.changes[kind] ?? []);
-  await upsertRows(database, 'progress', merge.progress);
+/** With `reportProgress` it writes in batches; without, in one statement per table. */
+export async function writeMerge(
+  database: SqlDatabase,
+  merge: PendingMerge,
+  reportProgress?: ReportProgress,
+): Promise<void> {
+  const rowsByKind = { ...merge.changes, progress: merge.progress };
+  const totalCount = countRows(merge.changes) + merge.progress.length;
+  const batchSize = reportProgress ? WRITE_BATCH_SIZE : totalCount;
+  let writtenCount = 0;
+  for (const kind of [...ROW_KINDS, 'progress'] as const) {
+    const rows = rowsByKind[kind] ?? [];
+    for (let offset = 0; offset < rows.length; offset += batchSize) {
+      await reportProgress?.((writtenCount + offset) / totalCount);
+      await upsertRows(database, kind, rows.slice(offset, offset + batchSize));
+    }
+    writtenCount += rows.length;
+  }
 }
 
 export function writeCheckpoint(database: SqlDatabase, checkpoint: SyncCheckpoint): Promise<void> {

@@ -12,15 +12,14 @@ const COVER_WIDTH = 88;
 /** Each cover's distance from the centre of the fan, front cover first. */
 const FAN_POSITIONS = [0, -1, 1, -2, 2];
 
-function FanCover({
-  seriesId,
-  title,
-  position,
-}: {
+interface FanCoverProps {
   seriesId: string;
   title: string;
   position: number;
-}) {
+  zIndex: number;
+}
+
+function FanCover({ seriesId, title, position, zIndex }: FanCoverProps) {
   const styles = useStyles();
   const display = createSeriesDisplay(seriesId, { series: useSeries(seriesId) });
   const distance = Math.abs(position);
@@ -34,7 +33,7 @@ function FanCover({
     <Cover
       series={{ ...display, title: display.title || title }}
       width={COVER_WIDTH}
-      style={[styles.cover, { transform, zIndex: FAN_POSITIONS.length - Math.ceil(distance) }]}
+      style={[styles.cover, { transform, zIndex }]}
     />
   );
 }
@@ -66,6 +65,7 @@ export function ImportHero({ seriesIds, getTitle, title, subtitle, children }: I
               seriesId={id}
               title={getTitle(id) ?? ''}
               position={(FAN_POSITIONS[index] ?? 0) + centeringOffset}
+              zIndex={fanIds.length - index}
             />
           ))}
         </View>

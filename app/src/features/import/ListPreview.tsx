@@ -3,16 +3,14 @@ import type { AssignedRow } from '@tracker/core/import/assign-rows';
 import { previewImport } from '@tracker/core/import/preview-import';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFocusedLibraryState, usePlan } from '../../data/hooks/use-library.ts';
-import { Button } from '../../ui/Button.tsx';
-import { createStyles } from '../../ui/create-styles.ts';
 import { SPACING, useIsWideLayout } from '../../ui/theme.ts';
 import { CataloguePickerSheet } from '../search/CataloguePickerSheet.tsx';
 import type { ImportFlow } from './import-flow.ts';
 import type { ListStep } from './import-steps.ts';
 import { listPreviewTabs, type PreviewItem, type PreviewTabName } from './preview-tabs.ts';
+import { PreviewFooter } from './PreviewFooter.tsx';
 import { ProblemRow, SeriesRow } from './PreviewRows.tsx';
 import { PreviewSummary } from './PreviewSummary.tsx';
 import { PreviewTabBar } from './PreviewTabBar.tsx';
@@ -29,15 +27,13 @@ interface ListPreviewProps {
 /** Shows what the import will do to each row. Nothing is written until `onConfirm`. */
 export function ListPreview({ flow, step, onConfirm }: ListPreviewProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const state = useFocusedLibraryState();
   const plan = usePlan();
   const [selectedTabName, setSelectedTabName] = useState<PreviewTabName>();
   const [searchedRow, setSearchedRow] = useState<AssignedRow | null>(null);
 
-  const { analysis, choices, prefersFile, list, options } = step;
+  const { analysis, choices, prefersFile, list } = step;
   const preview = previewImport(state, { matches: analysis.matches, choices, prefersFile, plan });
   const tabs = listPreviewTabs(preview.rows, analysis);
   const activeTab = tabs.find(({ name }) => name === selectedTabName) ?? tabs[0];
@@ -62,23 +58,7 @@ export function ListPreview({ flow, step, onConfirm }: ListPreviewProps) {
     );
   }
 
-  const changedCount = preview.addedCount + preview.updatedCount;
-  const needsListChoice =
-    list.format === 'mangaupdates' && analysis.questions.status && !options.defaultStatus;
-  const importLabel =
-    changedCount > 0
-      ? t('importExport.preview.confirm', { count: changedCount })
-      : t('importExport.preview.nothingNew');
-  const footer = (
-    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
-      <Button
-        label={needsListChoice ? t('importExport.preview.chooseList') : importLabel}
-        disabled={needsListChoice || changedCount === 0}
-        isLoading={step.isStale}
-        onPress={onConfirm}
-      />
-    </View>
-  );
+  const footer = <PreviewFooter step={step} preview={preview} onConfirm={onConfirm} />;
   const summary = <PreviewSummary flow={flow} step={step} preview={preview} />;
 
   return (
@@ -129,15 +109,9 @@ export function ListPreview({ flow, step, onConfirm }: ListPreviewProps) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row', gap: SPACING.xl },
   sidebar: { width: 420 },
   listContent: { paddingBottom: SPACING.lg },
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.surfaceRaised,
-  },
-}));
+});

@@ -2,7 +2,7 @@ import { analyzeList } from '@tracker/core/import/analyze-list';
 import { assertBackupFits, summarizeBackup } from '@tracker/core/import/backup-contents';
 import { createInitialOptions, type ReadOptions } from '@tracker/core/import/conventions';
 import { importRows } from '@tracker/core/import/import-action';
-import { scaleProgress, type ReportProgress } from '@tracker/core/import/progress';
+import { scaleProgress, type ReportProgress } from '@tracker/core/progress';
 import {
   isBackup,
   parseImportFile,
@@ -11,10 +11,7 @@ import {
 } from '@tracker/core/import/read-file';
 import { listEntries } from '@tracker/core/library/selectors';
 import { createStore } from 'zustand/vanilla';
-import {
-  downloadCatalogue,
-  type DownloadDependencies,
-} from '../../data/catalogue/download-catalogue.ts';
+import { downloadCatalogue } from '../../data/catalogue/download-catalogue.ts';
 import type { Library } from '../../data/library/library.ts';
 import type { PickedFile } from '../../platform/picked-file.ts';
 import { createCatalogueLookup } from './catalogue-lookup.ts';
@@ -30,6 +27,8 @@ import { createYieldingReporter, yieldToUi } from './yielding-reporter.ts';
 
 const READING_SHARE = 0.5;
 
+type FlowDependencies = Parameters<typeof downloadCatalogue>[0] & { library: Library };
+
 export type ImportFlow = ReturnType<typeof createImportFlow>;
 
 async function countStoredEvents(library: Library): Promise<number> {
@@ -40,7 +39,7 @@ async function countStoredEvents(library: Library): Promise<number> {
 }
 
 /** The state of one visit to the Import screen. It has no dependency on React. */
-export function createImportFlow(runtime: DownloadDependencies & { library: Library }) {
+export function createImportFlow(runtime: FlowDependencies) {
   const { library, catalogue } = runtime;
   const lookup = createCatalogueLookup(catalogue);
   const stepStore = createStore<ImportStep>(() => ({ name: 'start' }));
@@ -165,7 +164,7 @@ export function createImportFlow(runtime: DownloadDependencies & { library: Libr
       }),
 
     commitList: ({ analysis, choices, prefersFile }: ListStep) =>
-      runWriteTask('saving', async () => {
+      runWriteTask('saving', async (reportProgress) => {
         const request = {
           matches: analysis.matches,
           choices,
@@ -173,9 +172,8 @@ export function createImportFlow(runtime: DownloadDependencies & { library: Libr
           plan: library.getPlan(),
         };
         const previousEntries = library.getState().entries;
-        const result = await library.runAction(
-          importRows(request, await countStoredEvents(library)),
-        );
+        const action = importRows(request, await countStoredEvents(library));
+        const result = await library.runAction(action, reportProgress);
         if (result.outcome === 'blocked') throw new Error(`Import exceeded ${result.limit}`);
         const changedEntries = listEntries(library.getState()).filter(
           (entry) => entry !== previousEntries.get(entry.id),
@@ -184,15 +182,15 @@ export function createImportFlow(runtime: DownloadDependencies & { library: Libr
       }),
 
     restoreBackup: ({ backup }: BackupStep) =>
-      runWriteTask('saving', async () => {
+      runWriteTask('saving', async (reportProgress) => {
         assertBackupFits(library.getState(), backup.rows);
-        await library.restoreBackup(backup.rows);
+        await library.restoreBackup(backup.rows, reportProgress);
         return { name: 'done', seriesIds: summarizeBackup(backup.rows).seriesIds };
       }),
 
     undoImport: ({ undo }: DoneStep) =>
-      runWriteTask('undoing', async () => {
-        await undo?.();
+      runWriteTask('undoing', async (reportProgress) => {
+        await undo?.(reportProgress);
         return { name: 'start' };
       }),
   };

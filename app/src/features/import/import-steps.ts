@@ -3,6 +3,7 @@ import type { ListAnalysis } from '@tracker/core/import/analyze-list';
 import type { SeriesChoices } from '@tracker/core/import/assign-rows';
 import type { ReadOptions } from '@tracker/core/import/conventions';
 import type { RawList } from '@tracker/core/import/rows';
+import type { ReportProgress } from '@tracker/core/progress';
 
 /** `error` is why the previous file was refused. */
 interface StartStep {
@@ -48,7 +49,7 @@ export interface DoneStep {
   /** The entries that were added or changed. */
   seriesIds: string[];
   /** Absent after a restore, which is a merge and has no inverse. */
-  undo?: () => Promise<unknown>;
+  undo?: (reportProgress: ReportProgress) => Promise<unknown>;
 }
 
 export type ImportStep =

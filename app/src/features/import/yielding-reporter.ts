@@ -1,4 +1,4 @@
-import type { ReportProgress } from '@tracker/core/import/progress';
+import type { ReportProgress } from '@tracker/core/progress';
 
 const SLICE_DURATION_MS = 25;
 

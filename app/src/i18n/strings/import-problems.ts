@@ -105,12 +105,13 @@ export const importProblems = defineStrings({
     },
     row: {
       no_title: 'It has no title.',
+      line_too_long: 'The line is longer than {{value}} characters. Put one series on each line.',
       title_too_long: 'The title is longer than {{value}} characters.',
       invalid_chapter: '“{{value}}” is not a chapter number.',
       ambiguous_chapter:
         'In chapter “{{value}}”, the separator could mean thousands or decimals. Remove it if it means thousands.',
       several_chapters:
-        'More than one number could be the chapter ({{value}}). Put “ch” before the right one.',
+        'More than one number could be the chapter ({{value}}). Keep one series on the line, with “ch” before its chapter only.',
       unknown_status:
         '“{{value}}” is not a known status. Use Reading, On hold, Plan to read, Completed or Dropped.',
       extra_cells:
@@ -236,12 +237,13 @@ export const importProblems = defineStrings({
     },
     row: {
       no_title: 'Le titre manque.',
+      line_too_long: 'La ligne dépasse {{value}} caractères. Mettez une seule série par ligne.',
       title_too_long: 'Le titre dépasse {{value}} caractères.',
       invalid_chapter: '« {{value}} » n’est pas un numéro de chapitre.',
       ambiguous_chapter:
         'Dans le chapitre « {{value}} », le séparateur peut marquer les milliers ou les décimales. Retirez-le s’il marque les milliers.',
       several_chapters:
-        'Plusieurs nombres peuvent être le chapitre ({{value}}). Ajoutez « ch » devant le bon.',
+        'Plusieurs nombres peuvent être le chapitre ({{value}}). Gardez une série par ligne, avec « ch » devant son chapitre uniquement.',
       unknown_status:
         '« {{value}} » n’est pas un statut connu. Utilisez En cours, En pause, À lire, Terminé ou Abandonné.',
       extra_cells:

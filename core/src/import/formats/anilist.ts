@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { assertRowCount, ImportFileError } from '../problems.ts';
-import { forEachBatch, type ReportProgress } from '../progress.ts';
+import { forEachBatch, type ReportProgress } from '../../progress.ts';
 import type { RawList, RawRow } from '../rows.ts';
 import { createSourceIds } from '../source-ids.ts';
 

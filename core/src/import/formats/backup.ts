@@ -3,7 +3,7 @@ import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../../export/backup.
 import { ACCOUNT_ROW_LIMITS } from '../../limits.ts';
 import { addRow, changeSetSchema, ROW_KINDS, type ChangeSet } from '../../sync/change-set.ts';
 import { ImportFileError } from '../problems.ts';
-import { forEachBatch, scaleProgress, type ReportProgress } from '../progress.ts';
+import { forEachBatch, scaleProgress, type ReportProgress } from '../../progress.ts';
 
 /** Two offline devices can together pass an account's limits, and their backups must restore. */
 const ROW_LIMIT_FACTOR = 2;

@@ -1,6 +1,6 @@
 import { PbfReader } from 'pbf';
 import { assertRowCount, ImportFileError } from '../problems.ts';
-import type { ReportProgress } from '../progress.ts';
+import type { ReportProgress } from '../../progress.ts';
 
 // The numbers are protobuf field numbers. A field that is not named here is skipped without being
 // decoded, which includes the preferences (104 and 105) that can hold passwords and tokens.

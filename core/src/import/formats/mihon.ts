@@ -1,6 +1,6 @@
 import type { ReadingStatus } from '../../sync/values.ts';
 import { parseStatus } from '../fields/status.ts';
-import type { ReportProgress } from '../progress.ts';
+import type { ReportProgress } from '../../progress.ts';
 import type { RawList, RawRow } from '../rows.ts';
 import { createSourceIds, type SourceDatabase } from '../source-ids.ts';
 import { decodeMihonBackup, type MihonManga } from './mihon-messages.ts';

@@ -1,9 +1,11 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import { XMLParser } from 'fast-xml-parser';
 import { assertRowCount, ImportFileError } from '../problems.ts';
-import type { ReportProgress } from '../progress.ts';
+import type { ReportProgress } from '../../progress.ts';
 import type { RawList, RawRow } from '../rows.ts';
 import { createSourceIds, parseMangaUpdatesId } from '../source-ids.ts';
+
+const MAX_ENTRY_LENGTH = 100_000;
 
 /** Lists converted from Kitsu keep some entries in comments: `<!--manga>…</manga-->`. */
 const ENTRY_TOKEN = /<!\[CDATA\[|<(?:!--)?(?:manga|anime)\s*>|<\/(?:manga|anime)(?:--|\s*)>/g;
@@ -75,7 +77,7 @@ function parseChildElements(content: string): Record<string, unknown> | undefine
 }
 
 function parseEntry({ line, isAnime, content }: EntryElement): RawRow {
-  const elements = parseChildElements(content);
+  const elements = content.length <= MAX_ENTRY_LENGTH && parseChildElements(content);
   if (!elements) return { line, title: '', refusal: { code: 'malformed_entry' } };
   const getText = (name: string) => {
     const value = elements[name];

@@ -1,15 +1,17 @@
-import { TEXT_LIMITS } from '../../limits.ts';
 import { foldName } from '../../search/fold.ts';
 import { parseStatus } from '../fields/status.ts';
 import { normalizeTitle } from '../fields/text.ts';
 import { IMPORT_LIMITS } from '../limits.ts';
 import { assertRowCount, ImportFileError } from '../problems.ts';
-import type { ReportProgress } from '../progress.ts';
+import type { ReportProgress } from '../../progress.ts';
 import type { RawList, RawRow } from '../rows.ts';
-import { parseNoteLine } from './note-line.ts';
+import { COMMON_STATUS, parseNoteLine } from './note-line.ts';
 
-const MAX_LINE_LENGTH = 1_500;
-const LIST_MARKER = /^(?:(?:[-–—*+>]|\d{1,5}[.)]) |[-•◦▪·‣●○☐☑✓✔✅] ?|\[[ xX]?\] ?)+/u;
+const MAX_LINE_LENGTH = 1_000;
+const LIST_MARKER = /^(?:(?:[–—*+>]|\d{1,5}[.)])\s+|[-•◦▪·‣●○☐☑✓✔✅]\s*|\[[ xX]?\]\s*)+/;
+const EMPHASIS = /\ufe0f|\*\*|~~/g;
+const TRAILING_EMOJI = / [ ✅✔✓❌❤\u{1f300}-\u{1faff}]+$/u;
+const COMMON_STATUS_LINE = new RegExp(`^${COMMON_STATUS}$`, 'i');
 const MARKDOWN_HEADING = /^#{1,6} /;
 const LINK = /\(?(https?:\/\/[^\s)]+)\)?/i;
 const FULL_WIDTH_DIGIT = /[０-９]/g;
@@ -18,14 +20,18 @@ const LIST_HEADING =
   /^((my|mes|ma|list|liste|de|des|of|reading|lectures?|series|webtoons?|manhwas?|manhuas?|mangas?|notes|titles|titres|name|nom)( |$))+$/;
 
 function cleanLine(lineText: string): string {
-  return normalizeTitle(
-    lineText
-      .trim()
-      .replace(/\ufe0f|\*\*|~~/g, '')
-      .replace(/(?<=..[^.)])\t/g, ' | '),
-  )
+  const plainText = lineText.replace(EMPHASIS, '').trim().replace(LIST_MARKER, '');
+  return normalizeTitle(plainText.trim().replaceAll('\t', ' | '))
     .replace(FULL_WIDTH_DIGIT, (digit) => digit.normalize('NFKC'))
-    .replace(LIST_MARKER, '');
+    .replace(TRAILING_EMOJI, '');
+}
+
+/** In the middle of a list, a bare word such as "Abandoned" is a title. */
+function parseStatusHeading(text: string, startsParagraph: boolean) {
+  const isDecorated = /^[#=*[-]|[:)]$/.test(text) || text === text.toUpperCase();
+  const canBeHeading =
+    isDecorated || startsParagraph || text.includes(' ') || COMMON_STATUS_LINE.test(text);
+  return canBeHeading ? parseStatus(text.replace(/\(\d+\)/, '')) : undefined;
 }
 
 function parseSeriesLine(text: string, line: number, sectionStatus?: string): RawRow {
@@ -58,13 +64,13 @@ export async function parseNotes(notes: string, reportProgress: ReportProgress):
     const line = index + 1;
     if (!/[\p{L}\p{N}]/u.test(lineText)) continue;
     if (lineText.length > MAX_LINE_LENGTH) {
-      const refusal = { code: 'title_too_long', value: String(TEXT_LIMITS.title) } as const;
+      const refusal = { code: 'line_too_long', value: String(MAX_LINE_LENGTH) } as const;
       rows.push({ line, title: lineText, refusal });
       continue;
     }
 
     const text = cleanLine(lineText);
-    const headingStatus = parseStatus(text.replace(/\(\d+\)/, ''));
+    const headingStatus = parseStatusHeading(text, !lines[index - 1]?.trim());
     if (headingStatus) {
       sectionStatus = headingStatus;
       continue;

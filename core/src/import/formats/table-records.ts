@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { parseStatus } from '../fields/status.ts';
 import { IMPORT_LIMITS } from '../limits.ts';
 import { assertRowCount, ImportFileError } from '../problems.ts';
-import type { ReportProgress } from '../progress.ts';
+import type { ReportProgress } from '../../progress.ts';
 import { findColumns, isAnimeTable } from './table-columns.ts';
 
 const DELIMITERS = ['\t', ';', ',', '|'];

@@ -1,6 +1,7 @@
+import { decodeHTMLStrict } from 'entities/decode';
 import { unescapeFormula } from '../../export/formula-escape.ts';
 import { parseScore } from '../fields/rating.ts';
-import { forEachBatch, scaleProgress, type ReportProgress } from '../progress.ts';
+import { forEachBatch, scaleProgress, type ReportProgress } from '../../progress.ts';
 import type { RawList, RawRow } from '../rows.ts';
 import { createSourceIds, parseImportKey, parseMangaUpdatesId } from '../source-ids.ts';
 import {
@@ -75,7 +76,7 @@ function convertRecord(
   ];
   return {
     line,
-    title: getCell('title'),
+    title: decodeHTMLStrict(getCell('title')),
     otherNames: getCell('synonyms').split(SYNONYM_SEPARATOR).filter(Boolean),
     sourceIds: linkedIds.length > 0 ? linkedIds : parseImportKey(getCell('importKey')),
     isOutsideCatalogue: /^(jp|manga)$/i.test(getCell('origin')),
