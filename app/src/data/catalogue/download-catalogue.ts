@@ -5,7 +5,7 @@ import type { ApiClient } from '../api/client.ts';
 import type { Catalogue } from './catalogue.ts';
 import type { CatalogueSnapshot } from './snapshot.ts';
 
-interface DownloadDependencies {
+export interface DownloadDependencies {
   catalogue: Catalogue;
   api: ApiClient;
   services: DeviceServices & { catalogueSnapshot?: CatalogueSnapshot | null };
