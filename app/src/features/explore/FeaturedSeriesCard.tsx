@@ -88,5 +88,5 @@ const useStyles = createStyles((colors) => ({
     transform: [{ rotate: '4deg' }],
   },
   cover: { backgroundColor: colors.scrim },
-  addButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+  addButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 }));

@@ -47,10 +47,10 @@ const useStyles = createStyles((colors) => ({
   rank: {
     position: 'absolute',
     left: -1,
-    bottom: -1,
+    top: -1,
     paddingLeft: 1,
     paddingRight: SPACING.sm,
-    borderTopRightRadius: RADIUS.md,
+    borderBottomRightRadius: RADIUS.md,
     backgroundColor: colors.background,
   },
   addButton: { position: 'absolute', top: 0, right: 0 },
