@@ -66,6 +66,17 @@ test('refuses a query that is too long', async () => {
   expect((await requestSearch('a'.repeat(MAX_QUERY_LENGTH + 1))).statusCode).toBe(400);
 });
 
+test('refuses a revoked credential', async () => {
+  const { userId, sendRequest } = await createReader(stack);
+  await stack.db
+    .updateTable('credentials')
+    .set({ revokedAt: new Date() })
+    .where('userId', '=', userId)
+    .execute();
+
+  expect((await sendRequest('GET', '/v1/search?q=tower')).statusCode).toBe(401);
+});
+
 test('refuses a request without a query', async () => {
   expect((await reader.sendRequest('GET', '/v1/search')).statusCode).toBe(400);
 });

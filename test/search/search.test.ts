@@ -30,8 +30,9 @@ const SEEDS = [
   { title: 'Bloom', sourceFollowers: 9_000 },
   { title: 'Bloom+', sourceFollowers: 10 },
   // More names than a database reads for one query; the last is the most followed.
-  ...Array.from({ length: 1_200 }, (_, index) => ({
+  ...Array.from({ length: 1_300 }, (_, index) => ({
     title: `Villainess Diary ${index}`,
+    aliases: [`Villainess Journal ${index}`],
     sourceFollowers: index + 1,
   })),
   { title: 'Villainess', sourceFollowers: 0 },
@@ -133,7 +134,7 @@ describe.each([
   });
 
   test('returns the 20 most followed matches of a broad query', async () => {
-    const expected = Array.from({ length: 20 }, (_, index) => `Villainess Diary ${1_199 - index}`);
+    const expected = Array.from({ length: 20 }, (_, index) => `Villainess Diary ${1_299 - index}`);
 
     expect(await searchTitles('vi')).toEqual(expected);
   });

@@ -34,41 +34,34 @@ function listIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
 
-function listApproximateAlternatives({ key, words }: SearchText) {
+/** The filters to try in turn, strictest first. */
+export function* generateCandidateFilters({ key, words }: SearchText): Generator<CandidateFilter> {
+  const literalAlternatives = words.length > 1 ? [[key], words] : [[key]];
+  yield {
+    kind: 'literal',
+    key,
+    alternatives: literalAlternatives,
+    limit: CANDIDATE_LIMITS.literal,
+  };
+
+  const limit = CANDIDATE_LIMITS.approximate;
   const maxTypoCount = getMaxTypoCount(key);
-  const alternativesByKind = new Map<CandidateFilter['kind'], string[][]>();
   if (maxTypoCount >= 1) {
     const zoneCount = ZONE_COUNTS.oneTypo;
     const alternatives = listIndexes(zoneCount).map((zone) => omitZones(key, zoneCount, [zone]));
-    alternativesByKind.set('oneTypo', alternatives);
+    yield { kind: 'oneTypo', key, alternatives, limit };
   }
   if (maxTypoCount >= 2) {
     const zoneCount = ZONE_COUNTS.twoTypos;
     const alternatives = listIndexes(zoneCount).flatMap((zone) =>
       listIndexes(zone).map((earlierZone) => omitZones(key, zoneCount, [earlierZone, zone])),
     );
-    alternativesByKind.set('twoTypos', alternatives);
+    yield { kind: 'twoTypos', key, alternatives, limit };
   }
   if (words.length >= EXTRA_WORD_QUERY_SIZE.min && words.length <= EXTRA_WORD_QUERY_SIZE.max) {
     const alternatives = listIndexes(words.length).map((omittedIndex) =>
       words.filter((_, index) => index !== omittedIndex),
     );
-    alternativesByKind.set('extraWord', alternatives);
+    yield { kind: 'extraWord', key, alternatives, limit };
   }
-  return [...alternativesByKind];
-}
-
-/** The filters to try in turn, strictest first, until one yields a match. */
-export function listCandidateFilters(query: SearchText): CandidateFilter[] {
-  const { key, words } = query;
-  const literalAlternatives = words.length > 1 ? [[key], words] : [[key]];
-  return [
-    { kind: 'literal', key, alternatives: literalAlternatives, limit: CANDIDATE_LIMITS.literal },
-    ...listApproximateAlternatives(query).map(([kind, alternatives]) => ({
-      kind,
-      key,
-      alternatives,
-      limit: CANDIDATE_LIMITS.approximate,
-    })),
-  ];
 }

@@ -1,4 +1,4 @@
-import { listCandidateFilters, type CandidateFilter } from './candidate-filters.ts';
+import { generateCandidateFilters, type CandidateFilter } from './candidate-filters.ts';
 import { convertKeyRanges } from './highlight.ts';
 import {
   MATCH_TIERS,
@@ -60,7 +60,7 @@ async function findMatches(
   query: SearchText,
 ): Promise<MatchedCandidate[]> {
   const matches: MatchedCandidate[] = [];
-  for (const filter of listCandidateFilters(query)) {
+  for (const filter of generateCandidateFilters(query)) {
     const isLiteral = filter.kind === 'literal';
     const matchName = isLiteral ? matchLiterally : matchApproximately;
     for (const candidate of await findCandidates(filter)) {

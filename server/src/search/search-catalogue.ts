@@ -1,47 +1,67 @@
 import type { CandidateFilter } from '@tracker/core/search/candidate-filters';
 import { searchSeries, type Candidate } from '@tracker/core/search/search-series';
-import { CamelCasePlugin, createQueryId } from 'kysely';
-import type { Pool } from 'pg';
+import { CamelCasePlugin, createQueryId, type UnknownRow } from 'kysely';
 import type { SeriesRow } from '../catalogue/tables.ts';
 import type { ServerContext } from '../context.ts';
 import { formatInitialsQuery, listTermQueries } from './terms.ts';
 
+const TIMESTAMP_COLUMNS = [
+  'detailedAt',
+  'checkedAt',
+  'returnedAt',
+  'updatedAt',
+] satisfies (keyof SeriesRow)[];
+
 const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
-async function findCandidates(pool: Pool, filter: CandidateFilter, includeHidden: boolean) {
-  const { key, limit } = filter;
-  const { rows } = await pool.query<{ candidates: Candidate[] }>({
-    name: 'find-search-candidates',
-    text: 'select find_search_candidates($1, $2, $3, $4, $5) as candidates',
-    values: [listTermQueries(filter), key, formatInitialsQuery(key), includeHidden, limit],
-  });
-  return rows[0]?.candidates ?? [];
-}
-
-async function readSeries(pool: Pool, seriesIds: number[]) {
-  const { rows } = await pool.query({
-    name: 'read-search-results',
-    text: 'select series.* from unnest($1::bigint[]) as ids (id) join series using (id)',
-    values: [seriesIds],
-  });
-  const result = await camelCasePlugin.transformResult({
-    result: { rows },
+/** Converts the JSON of `series` rows to what Kysely returns for them. */
+async function parseSeriesRows(jsonRows: UnknownRow[]): Promise<SeriesRow[]> {
+  const { rows } = await camelCasePlugin.transformResult({
+    result: { rows: jsonRows },
     queryId: createQueryId(),
   });
-  return new Map((result.rows as SeriesRow[]).map((row) => [row.id, row]));
+  for (const row of rows) {
+    for (const column of TIMESTAMP_COLUMNS) row[column] &&= new Date(row[column] as string);
+  }
+  return rows as SeriesRow[];
 }
 
 /** Searches every name in the catalogue. `includeHidden` is for moderators. */
 export function searchCatalogue(
-  { pool }: Pick<ServerContext, 'pool'>,
+  { db, pool }: Pick<ServerContext, 'db' | 'pool'>,
   queryText: string,
   { includeHidden = false } = {},
 ) {
-  return searchSeries(
-    {
-      findCandidates: (filter) => findCandidates(pool, filter, includeHidden),
-      readSeries: (seriesIds) => readSeries(pool, seriesIds),
-    },
-    queryText,
-  );
+  const seriesById = new Map<number, SeriesRow>();
+
+  /** The rows of the leading candidates come with them, so most searches take one round trip. */
+  async function findCandidates(filter: CandidateFilter): Promise<Candidate[]> {
+    const { key, limit } = filter;
+    const { rows } = await pool.query<{
+      candidates: Candidate[] | null;
+      leading_series: UnknownRow[] | null;
+    }>({
+      name: 'find-search-candidates',
+      text: 'select * from find_search_candidates($1, $2, $3, $4, $5)',
+      values: [listTermQueries(filter), key, formatInitialsQuery(key), includeHidden, limit],
+    });
+    for (const row of await parseSeriesRows(rows[0]?.leading_series ?? []))
+      seriesById.set(row.id, row);
+    return rows[0]?.candidates ?? [];
+  }
+
+  async function readSeries(seriesIds: number[]) {
+    const missingIds = seriesIds.filter((id) => !seriesById.has(id));
+    if (missingIds.length > 0) {
+      const rows = await db
+        .selectFrom('series')
+        .selectAll()
+        .where('id', 'in', missingIds)
+        .execute();
+      for (const row of rows) seriesById.set(row.id, row);
+    }
+    return seriesById;
+  }
+
+  return searchSeries({ findCandidates, readSeries }, queryText);
 }

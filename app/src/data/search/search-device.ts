@@ -8,17 +8,18 @@ function findCandidates(database: SqlDatabase, filter: CandidateFilter): Promise
   const conditions = filter.alternatives.map((fragments) =>
     fragments.map(() => 'instr(key, ?)').join(' AND '),
   );
-  const hasInitials = `instr(initials, ' ' || query_key || ' ') > 0`;
+  const hasInitials = 'instr(initials, padded_key) > 0';
   if (filter.kind === 'literal') conditions.push(hasInitials);
   return database.getAllAsync<Candidate>(
     `SELECT series_id AS seriesId, name, name_index AS nameIndex, followers, avg_rating AS avgRating
-     FROM (SELECT ? AS query_key) CROSS JOIN series_names CROSS JOIN series_figures USING (series_id)
+     FROM (SELECT ? AS query_key, ? AS padded_key)
+       CROSS JOIN series_names CROSS JOIN series_figures USING (series_id)
      WHERE ${conditions.join(' OR ')}
      ORDER BY key = query_key DESC,
        instr(key, query_key) IN (1, article_length + 1) OR ${hasInitials} DESC,
        instr(key, query_key) > 0 DESC, followers DESC
      LIMIT ?`,
-    [filter.key, ...filter.alternatives.flat(), filter.limit],
+    [filter.key, ` ${filter.key} `, ...filter.alternatives.flat(), filter.limit],
   );
 }
 
