@@ -9,7 +9,7 @@ const DAY_MS = 86_400_000;
 export async function readOutboxStatus(db: Database) {
   const counts = await db
     .selectFrom('pushMessages')
-    .select(({ fn, selectFrom }) => {
+    .select(({ fn }) => {
       const countMessages = (state: PushMessageState) =>
         fn.countAll<number>().filterWhere('state', '=', state);
       return [
@@ -18,7 +18,7 @@ export async function readOutboxStatus(db: Database) {
         countMessages('delivered').as('deliveredCount'),
         countMessages('failed').as('failedCount'),
         fn.min('createdAt').filterWhere('state', '=', 'queued').as('oldestQueuedAt'),
-        selectFrom('pushDevices').select(fn.countAll<number>().as('count')).as('deviceCount'),
+        db.selectFrom('pushDevices').select(fn.countAll<number>().as('count')).as('deviceCount'),
       ];
     })
     .executeTakeFirstOrThrow();
