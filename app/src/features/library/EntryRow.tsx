@@ -21,13 +21,13 @@ const STATUS_COLORS = {
   dropped: 'textMuted',
 } as const;
 
-interface EntryRowProps extends Omit<TouchableProps, 'label' | 'children'> {
+interface EntryRowProps extends Omit<TouchableProps, 'label' | 'children' | 'style'> {
   row: LibraryRow;
   /** Makes the row a checkbox; without it the row is a button that opens the series. */
   isChecked?: boolean;
 }
 
-export function EntryRow({ row, isChecked, style, ...props }: EntryRowProps) {
+export function EntryRow({ row, isChecked, ...props }: EntryRowProps) {
   const { t } = useTranslation();
   const { formatRating } = useFormatters();
   const formatProgress = useFormatProgress();
@@ -44,9 +44,14 @@ export function EntryRow({ row, isChecked, style, ...props }: EntryRowProps) {
       role={isCheckbox ? 'checkbox' : 'button'}
       label={[name, progressLabel, statusLabel, ratingLabel].filter(Boolean).join(', ')}
       aria-checked={isChecked}
-      style={[styles.row, style]}
+      style={styles.row}
       {...props}
     >
+      {isCheckbox && (
+        <View style={[styles.checkbox, isChecked && styles.checked]}>
+          {isChecked && <Icon icon={Check} size={16} color="background" />}
+        </View>
+      )}
       <Cover series={series} size="small" width={56} />
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={2}>
@@ -72,11 +77,6 @@ export function EntryRow({ row, isChecked, style, ...props }: EntryRowProps) {
           )}
         </View>
       </View>
-      {isCheckbox && (
-        <View style={[styles.checkbox, isChecked && styles.checked]}>
-          {isChecked && <Icon icon={Check} size={16} color="background" />}
-        </View>
-      )}
     </Touchable>
   );
 }

@@ -21,10 +21,10 @@ const STAR_SIZE = 28;
 function StarIcon({ filledFraction }: { filledFraction: number }) {
   return (
     <View>
-      <Icon icon={Star} size={STAR_SIZE} color={filledFraction > 0 ? 'warning' : 'textMuted'} />
+      <Icon icon={Star} size={STAR_SIZE} color={filledFraction > 0 ? 'accent' : 'textMuted'} />
       <View style={[styles.fill, { width: STAR_SIZE * filledFraction }]}>
         <View style={styles.fullStar}>
-          <Icon icon={Star} size={STAR_SIZE} color="warning" isFilled />
+          <Icon icon={Star} size={STAR_SIZE} color="accent" isFilled />
         </View>
       </View>
     </View>

@@ -37,7 +37,12 @@ export function SeriesHero({ series }: { series: SeriesDisplay }) {
   return (
     <View style={{ paddingTop: insets.top + (isWide ? 64 : SPACING.xl) }}>
       <View style={styles.backdrop}>
-        <Cover series={series} size="small" blurRadius={24} style={styles.blurredCover} />
+        <Cover
+          series={series}
+          size="small"
+          blurRadius={isWide ? 56 : 24}
+          style={styles.blurredCover}
+        />
         <LinearGradient
           colors={[`${background}40`, `${background}B3`, background]}
           locations={[0, 0.55, 0.95]}

@@ -1,12 +1,14 @@
 import { READING_STATUSES, type ReadingStatus } from '@tracker/core/sync/values';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../ui/create-styles.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { STATUS_ICONS } from './status-icons.ts';
+
+const ONE_ROW_MIN_WIDTH = 370;
 
 interface StatusPickerProps {
   status: ReadingStatus | undefined;
@@ -17,6 +19,8 @@ interface StatusPickerProps {
 export function StatusPicker({ status, onSelect }: StatusPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width / fontScale >= ONE_ROW_MIN_WIDTH;
   return (
     <View style={styles.picker}>
       <Text variant="label" color="textMuted">
@@ -35,7 +39,11 @@ export function StatusPicker({ status, onSelect }: StatusPickerProps) {
               onPress={() => {
                 if (!isSelected) onSelect(option);
               }}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[
+                styles.option,
+                !fitsOneRow && styles.wrappedOption,
+                isSelected && styles.selected,
+              ]}
             >
               <Icon icon={STATUS_ICONS[option]} color={isSelected ? 'background' : 'textMuted'} />
               <Text variant="badge" color={isSelected ? 'background' : 'text'}>
@@ -54,7 +62,6 @@ const useStyles = createStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   option: {
     flexGrow: 1,
-    minWidth: 60,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
@@ -62,5 +69,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.surfaceRaised,
   },
+  wrappedOption: { minWidth: '30%', paddingVertical: SPACING.sm },
   selected: { backgroundColor: colors.text },
 }));

@@ -8,8 +8,6 @@ import { getSyncIcon } from './sync-appearance.ts';
 import { SyncStatusSheet } from './SyncStatusSheet.tsx';
 import { useSettledSyncStatus } from './use-settled-sync-status.ts';
 
-const STATE_COLORS = { saved: 'textMuted', waiting: 'warning', attention: 'danger' } as const;
-
 export function SyncIndicator() {
   const { t } = useTranslation();
   const status = useSettledSyncStatus();
@@ -21,7 +19,10 @@ export function SyncIndicator() {
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
-        <Icon icon={getSyncIcon(status)} color={STATE_COLORS[status.state]} />
+        <Icon
+          icon={getSyncIcon(status)}
+          color={status.state === 'attention' ? 'danger' : 'textMuted'}
+        />
       </Touchable>
       {isSheetOpen && <SyncStatusSheet onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -125,11 +125,10 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     left: COVER_WIDTH + SPACING.md,
-    right: SPACING.md,
+    right: SPACING.md - 2,
     bottom: SPACING.md - 2,
     flexDirection: 'row',
     justifyContent: 'flex-end',
-    gap: 2,
   },
   readButton: { flexShrink: 1, justifyContent: 'center', marginRight: 'auto' },
   readBadge: { minHeight: 34 },

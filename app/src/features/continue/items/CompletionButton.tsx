@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useChangeStatus } from '../../series/use-change-status.ts';
@@ -18,11 +18,9 @@ export function CompletionButton({ seriesId, style }: CompletionButtonProps) {
     <Touchable
       label={label}
       onPress={() => void changeStatus([seriesId], 'completed')}
-      style={[styles.button, style]}
+      style={style}
     >
-      <Badge label={label} tone="accent" />
+      <Badge label={label} tone="inverse" />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ button: { justifyContent: 'center' } });
