@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { SERVER_URL } from './support/api.ts';
 import { buildSeries, renderApp } from './support/render-app.tsx';
@@ -6,9 +6,11 @@ import { buildSeries, renderApp } from './support/render-app.tsx';
 const CLIMBER = buildSeries(1, 'Ascent of Ash', { aliases: ['The Tower Climber'] });
 const LEDGER = buildSeries(2, 'Crimson Ledger', { followersOrigin: 'readers' });
 
-const RANKING_HANDLER = http.get(`${SERVER_URL}/v1/rankings/most-followed`, () =>
-  HttpResponse.json({ results: [CLIMBER, LEDGER], next: null, isFilling: false }),
-);
+function createRankingHandler({ isFilling = false } = {}) {
+  return http.get(`${SERVER_URL}/v1/rankings/most-followed`, () =>
+    HttpResponse.json({ results: [CLIMBER, LEDGER], next: null, isFilling }),
+  );
+}
 
 test('Search highlights the ranges that the server returns', async () => {
   const results = [{ series: CLIMBER, matched: 'The Tower Climber', ranges: [[4, 15]] }];
@@ -31,7 +33,7 @@ test('Search falls back to the device while offline', async () => {
 });
 
 test('Explore adds a ranked series with one tap', async () => {
-  await renderApp({ path: 'explore', handlers: [RANKING_HANDLER] });
+  await renderApp({ path: 'explore', handlers: [createRankingHandler()] });
 
   await fireEvent.press(await screen.findByLabelText('Add Crimson Ledger to your library'));
 
@@ -39,9 +41,24 @@ test('Explore adds a ranked series with one tap', async () => {
 });
 
 test('Explore names both origins when a ranking mixes them', async () => {
-  await renderApp({ path: 'explore', handlers: [RANKING_HANDLER] });
+  await renderApp({ path: 'explore', handlers: [createRankingHandler()] });
 
   expect(await screen.findByText('Followers here and on MangaUpdates')).toBeOnTheScreen();
+});
+
+test('Explore leaves out a series that the device knows to be hidden', async () => {
+  const series = [{ ...LEDGER, hidden: true }];
+  await renderApp({ path: 'explore', series, handlers: [createRankingHandler()] });
+
+  expect(await screen.findByText('Ascent of Ash')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Crimson Ledger')).not.toBeOnTheScreen());
+});
+
+test('Explore says that the catalogue is still filling', async () => {
+  await renderApp({ path: 'explore', handlers: [createRankingHandler({ isFilling: true })] });
+
+  expect(await screen.findByText('The catalogue is on its way')).toBeOnTheScreen();
+  expect(screen.getByText('Ascent of Ash')).toBeOnTheScreen();
 });
 
 test('For You works offline', async () => {

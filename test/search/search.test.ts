@@ -27,6 +27,7 @@ const SEEDS = [
   { title: 'Cafe\u0301 😀 Oﬃce Hours' },
   { title: 'The Glass', sourceFollowers: 1 },
   { title: 'White Glasses' },
+  { title: 'X+' },
   { title: 'Bloom', sourceFollowers: 9_000 },
   { title: 'Bloom+', sourceFollowers: 10 },
   // More names than a database reads for one query; the last is the most followed.
@@ -98,6 +99,7 @@ describe.each([
     ['a letter with a combining accent', 'cafe', '[Cafe\u0301] 😀 Oﬃce Hours'],
     ['text after an emoji and a ligature', 'hours', 'Cafe\u0301 😀 Oﬃce [Hours]'],
     ['a name with wildcards and quotes', '100% "pure" under_', '[100% "Pure" Under]_Score'],
+    ['a name of one letter and a symbol', 'x+', '[X]+'],
     ['a query with NUL', 'crimson\0ledger', '[Crimson Ledger]'],
   ])('finds and highlights %s', async (_, queryText, expected) => {
     expect(await formatFirstMatch(queryText)).toBe(expected);

@@ -50,7 +50,11 @@ const matchPrefix: NameMatcher = (query, name) => {
 };
 
 const matchInitials: NameMatcher = (query, name) => {
-  if (query.key.length > name.words.length) return null;
+  // Most names fail these cheap checks; a library search runs this on every name.
+  const firstLetter = query.key[0];
+  const hasFirstLetter =
+    name.key[0] === firstLetter || name.key[getOffsetAfterArticle(name)] === firstLetter;
+  if (!hasFirstLetter || query.key.length > name.words.length) return null;
   const initials = listInitials(name).find(({ letters }) => letters === query.key);
   if (!initials) return null;
   const keyRanges = initials.offsets.map((offset): TextRange => [offset, offset + 1]);

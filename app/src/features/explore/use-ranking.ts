@@ -3,6 +3,7 @@ import { rankingPageSchema, type RankingName, type RankingPage } from '@tracker/
 import useSWRInfinite from 'swr/infinite';
 import { useCachedRequest } from '../../data/hooks/use-cached-request.ts';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
+import { useSeriesMap } from '../../data/hooks/use-series.ts';
 
 export const FILLING_POLL_INTERVAL_MS = 5_000;
 
@@ -36,9 +37,15 @@ export function useRanking(name: RankingName, genre?: string) {
   const seriesById = new Map(
     pages.flatMap(({ results }) => results).map((series) => [series.id, series]),
   );
+  // The stored first page can be older than the news that one of its series was hidden.
+  const storedSeriesById = useSeriesMap(firstPage.data?.results.map(({ id }) => id) ?? []);
+  const visibleSeries = [...seriesById.values()].filter(({ id, updatedAt }) => {
+    const storedSeries = storedSeriesById.get(id);
+    return !storedSeries?.hidden || storedSeries.updatedAt < updatedAt;
+  });
   const hasNextPage = Boolean(pages.at(-1)?.next);
   return {
-    seriesList: firstPage.data && [...seriesById.values()],
+    seriesList: firstPage.data && visibleSeries,
     isLoading: firstPage.isLoading,
     isFilling: firstPage.data?.isFilling ?? false,
     error: firstPage.error,

@@ -65,7 +65,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         from (
           (table indexed limit case when (table breadth) then max_row_count end)
           union all table popular
-          union all select * from series_names where (table breadth) and key = query_key
+          -- A key of one letter, such as that of "Q!", has no term.
+          union all select * from series_names
+            where ((table breadth) or length(query_key) = 1) and key = query_key
         ) as names,
           lateral (
             select followers, avg_rating from series
