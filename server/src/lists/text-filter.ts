@@ -15,7 +15,7 @@ const ALLOWED_TERMS = new Set(
 );
 /** Patterns see the text with most doubled letters collapsed: "conard" matches "connard". */
 const ADDITIONAL_PATTERNS = [
-  ...['asshole', 'faggot', 'fuckin', 'retarded'],
+  ...['asshole', 'butplug', 'faggot', 'fuckin', 'retarded'],
   ...['bamboula', 'bougnoul', 'conard', 'conasse', 'encul', 'gouine', 'negre', 'negresse'],
   ...['nique ta mere', 'pede', 'pute', 'salope', 'tarlouze', 'youpin'],
 ];

@@ -7,7 +7,7 @@ import type { Language } from '@tracker/core/language';
 import { serializeSeries } from '../../catalogue/serialize-series.ts';
 import { APP_NAME } from '../../pages/public-page.ts';
 import type { ListContent, ListedSeries } from '../list-content.ts';
-import { PREVIEW_SIZE } from '../preview/render-preview.ts';
+import { PREVIEW_SIZE } from '../preview/layout.ts';
 import { LIST_PAGE_STRINGS } from './strings.ts';
 
 function createReadLink(title: string, series: Series, language: Language) {

@@ -1,14 +1,34 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
+import { serialize } from 'node:v8';
 import { getPlaceholderStyle } from '@tracker/core/catalogue/placeholder';
 import type { Language } from '@tracker/core/language';
 import PQueue from 'p-queue';
 import type { ServerContext } from '../../context.ts';
 import { readCover } from '../../covers/read-cover.ts';
 import { HttpError } from '../../http/errors.ts';
+import { APP_NAME } from '../../pages/public-page.ts';
 import type { ListContent, ListedSeries } from '../list-content.ts';
 import { LIST_PAGE_STRINGS } from '../pages/strings.ts';
-import { PREVIEW_TILE_COUNT, renderPreview } from './render-preview.ts';
+import { TILE_POSITIONS } from './layout.ts';
+import type { PreviewContent } from './render-preview.ts';
 
-const MAX_QUEUED_PREVIEWS = 20;
+const MAX_QUEUED_PREVIEWS = 8;
+const RENDER_TIMEOUT_MS = 30_000;
+const RENDER_COMMAND_PATH = path.join(import.meta.dirname, 'render-command.ts');
+
+/** Drawing fragments glibc's heap by hundreds of megabytes, which only a process exit releases. */
+async function renderInChildProcess(content: PreviewContent): Promise<Buffer> {
+  const execution = promisify(execFile)(process.execPath, [RENDER_COMMAND_PATH], {
+    encoding: 'buffer',
+    timeout: RENDER_TIMEOUT_MS,
+  });
+  const inputWrite = pipeline([serialize(content)], execution.child.stdin as NodeJS.WritableStream);
+  const [{ stdout }] = await Promise.all([execution, inputWrite]);
+  return stdout;
+}
 
 function hasCover(series: ListedSeries): boolean {
   return Boolean(series.catalogueRow?.sourceCoverUrl);
@@ -26,13 +46,15 @@ export function createPreviewRenderer(context: Pick<ServerContext, 'db' | 'servi
   return async ({ name, displayName, series }: ListContent, language: Language) => {
     const featuredSeries = series
       .toSorted((first, second) => Number(hasCover(second)) - Number(hasCover(first)))
-      .slice(0, PREVIEW_TILE_COUNT);
+      .slice(0, TILE_POSITIONS.length);
     const tiles = await Promise.all(featuredSeries.map(readTile));
     if (queue.size >= MAX_QUEUED_PREVIEWS) {
       throw new HttpError(429, 'rate_limited', `${MAX_QUEUED_PREVIEWS} previews are queued`);
     }
     const { formatByline, formatSeriesCount } = LIST_PAGE_STRINGS[language];
     const caption = `${formatByline(displayName)} · ${formatSeriesCount(series.length)}`;
-    return queue.add(() => renderPreview({ title: name, caption, tiles }));
+    return queue.add(() =>
+      renderInChildProcess({ appName: APP_NAME, title: name, caption, tiles }),
+    );
   };
 }

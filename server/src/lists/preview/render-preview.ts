@@ -1,21 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import sharp, { type OverlayOptions } from 'sharp';
-import { APP_NAME } from '../../pages/public-page.ts';
+import { PREVIEW_SIZE, TILE_POSITIONS, TILE_SIZE } from './layout.ts';
 import { renderText } from './render-text.ts';
-
-export const PREVIEW_SIZE = { width: 1200, height: 630 };
-
-const TILE_SIZE = { width: 236, height: 354 };
-/** Top-left corners before the grid is rotated, most visible first. */
-const TILE_POSITIONS = [
-  { x: 690, y: 138 },
-  { x: 942, y: -47 },
-  { x: 942, y: 323 },
-  { x: 690, y: -232 },
-  { x: 690, y: 508 },
-];
-export const PREVIEW_TILE_COUNT = TILE_POSITIONS.length;
 
 const MARGIN = 64;
 const ICON_SIZE = 60;
@@ -24,7 +11,8 @@ const CAPTION_GAP = 32;
 const TITLE_BLOCK_CENTER = 360;
 const ICON_PATH = fileURLToPath(new URL('../../pages/icon.svg', import.meta.url));
 
-interface PreviewContent {
+export interface PreviewContent {
+  appName: string;
   title: string;
   caption: string;
   /** `color` fills the tile of a series without a cover. */
@@ -52,10 +40,10 @@ async function renderBackground({ tiles }: PreviewContent): Promise<Buffer> {
   return Buffer.from(eta.render('background', data));
 }
 
-async function renderBrandLayers(): Promise<OverlayOptions[]> {
+async function renderBrandLayers({ appName }: PreviewContent): Promise<OverlayOptions[]> {
   const icon = await sharp(ICON_PATH).resize(ICON_SIZE).png().toBuffer();
   const layers: OverlayOptions[] = [{ input: icon, left: MARGIN - 4, top: MARGIN - 12 }];
-  const name = await renderText(APP_NAME, {
+  const name = await renderText(appName, {
     font: 'body',
     fontSizes: [26],
     color: '#F6F1EA',
@@ -91,7 +79,7 @@ async function renderTitleLayers(content: PreviewContent): Promise<OverlayOption
 
 /** The Open Graph image of a list, as JPEG. */
 export async function renderPreview(content: PreviewContent): Promise<Buffer> {
-  const layers = [...(await renderBrandLayers()), ...(await renderTitleLayers(content))];
+  const layers = [...(await renderBrandLayers(content)), ...(await renderTitleLayers(content))];
   return sharp(await renderBackground(content))
     .composite(layers)
     .jpeg({ quality: 86, chromaSubsampling: '4:4:4' })
