@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { getLocalDay } from '../profile/activity.ts';
 import { addRow, type ChangeSet } from '../sync/change-set.ts';
 import { chapterEventSchema, type ChapterEvent } from '../sync/chapter-event.ts';
 import {
@@ -23,7 +23,7 @@ function createEvent(
     id: context.createId(),
     from: getChapter(state, change.seriesId),
     at,
-    localDay: lightFormat(at, 'yyyy-MM-dd'),
+    localDay: getLocalDay(at),
     replaces: listHeadEvents(state, change.seriesId).map((head) => head.id),
   });
 }
