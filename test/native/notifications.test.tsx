@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pauseSeries } from '@tracker/core/library/actions/notes';
 import * as Notifications from 'expo-notifications';
 import { http, HttpResponse } from 'msw';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { buildSeries } from '../support/build-series.ts';
 import { SERVER_URL } from './support/api.ts';
 import { renderApp } from './support/render-app.tsx';
@@ -68,6 +68,19 @@ test('asks for permission at the first hold, not at launch', async () => {
   await putOnHold();
 
   await waitFor(() => expect(registrations).toMatchObject([{ token: 'ExponentPushToken[first]' }]));
+});
+
+test('has created the Android channels by the time of the prompt', async () => {
+  let hasChannelAtPrompt;
+  Notifications.requestPermissionsAsync.mockImplementationOnce(async () => {
+    hasChannelAtPrompt = Notifications.setNotificationChannelAsync.mock.calls.length > 0;
+    return GRANTED;
+  });
+  await renderWithPermission(REQUESTABLE, { path: 'settings' });
+
+  await pressControl('button', /Allow on this device/);
+
+  await waitFor(() => expect(hasChannelAtPrompt).toBe(Platform.OS === 'android'));
 });
 
 test('does not ask again after a refusal', async () => {

@@ -5,7 +5,12 @@
   background: var(--surface);
   color: inherit;
 }
+/* A popover is not modal: a click on its backdrop would reach the buttons behind it. */
+.site:has(:popover-open) {
+  pointer-events: none;
+}
 .card[popover] {
+  pointer-events: auto;
   max-width: min(400px, 92vw);
 }
 .card::backdrop {
