@@ -1,5 +1,5 @@
-import { realpathSync, statSync } from 'node:fs';
 import { hash } from 'node:crypto';
+import { realpathSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { CommandError } from '@tracker/server/command-error';

@@ -14,15 +14,13 @@ async function insertAndReadFeed(stack, seed = {}) {
   return { id: series.sourceId, cursor: (await readPage(stack)).cursor };
 }
 
-test('sends the most followed series first', async ({ stack }) => {
+test('sends new series in id order', async ({ stack }) => {
   await insertSeries(stack, [
-    { title: 'Obscure', sourceFollowers: 5 },
-    { title: 'Popular', sourceFollowers: 5_000 },
+    { id: 2, title: 'Second' },
+    { id: 1, title: 'First' },
   ]);
 
-  const { series } = await readPage(stack);
-
-  expect(series.flatMap(({ titles }) => titles)).toEqual(['Popular', 'Obscure']);
+  expect((await readPage(stack)).series).toMatchObject([{ id: '1' }, { id: '2' }]);
 });
 
 test.for(

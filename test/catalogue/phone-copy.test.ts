@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { startCatalogueUpdates } from '@tracker/app/src/data/catalogue/catalogue-updates.ts';
 import { downloadCatalogue } from '@tracker/app/src/data/catalogue/download-catalogue.ts';
@@ -80,6 +81,26 @@ describe('download', () => {
     await downloadCatalogue(phone);
 
     expect(phone.catalogue.seriesStore.getState().get(series.id).latestChapter).toBe(121);
+  });
+
+  test('runs no statement while a library task is in progress', async ({ stack }) => {
+    await insertSeries(stack, buildSeeds(1));
+    const phone = await openTestPhone(stack);
+    const database = phone.services.databases.get('catalogue.db');
+    const { execAsync } = database;
+    const querySpy = vi.spyOn(database, 'getAllAsync');
+    let queryCountAfterTask;
+    vi.spyOn(database, 'execAsync').mockImplementationOnce((beginStatement) => {
+      queryCountAfterTask = phone.library.runQuery(async () => {
+        await setImmediate();
+        return querySpy.mock.calls.length;
+      });
+      return execAsync(beginStatement);
+    });
+
+    await downloadCatalogue(phone);
+
+    expect(await queryCountAfterTask).toBe(0);
   });
 
   test('resumes after an interruption', async ({ stack }) => {

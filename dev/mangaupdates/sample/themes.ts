@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 /** A word or a title template in English, Korean, Chinese and, optionally, French. */
-export type Translations = string[];
+type Translations = string[];
 
 export interface Theme {
   /** Every series of the theme has these, and some of `optionalGenres`. */

@@ -19,7 +19,7 @@ function readFeedState(db: Database) {
 /**
  * A trigger clears the version of each changed series; this numbers the committed changes.
  * The lock makes versions visible in ascending order, so a cursor never skips one. A row that a
- * writer has locked is numbered by a later call.
+ * writer has locked is numbered by a later call. Id order lets a device append to its tables.
  */
 async function assignVersions(db: Database): Promise<void> {
   await db.transaction().execute(async (transaction) => {
@@ -27,7 +27,7 @@ async function assignVersions(db: Database): Promise<void> {
     await sql`
       with changed as (
         select series_id from series_feed where version is null
-        order by followers desc for update skip locked
+        order by series_id for update skip locked
       ), numbered as (
         select series_id, nextval('series_feed_version') as version from changed
       )

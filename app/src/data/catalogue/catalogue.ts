@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { SqlDatabase } from '../../platform/sql-database.ts';
 import { openConnection, runTransaction, type TaskQueue } from '../sqlite/connection.ts';
+import { deferStatements } from './defer-statements.ts';
 import { readFeedState, writeFeedState, type FeedState } from './feed-state.ts';
 import { CATALOGUE_MIGRATIONS } from './migrations.ts';
 import {
@@ -16,12 +17,16 @@ import {
 
 // Indexing runs on the UI's thread, and in a browser both database files share one worker.
 const WRITE_BATCH_SIZE = 50;
+// Holds the name index, whose pages each batch writes in random order.
+const PAGE_CACHE_KIB = 12_000;
 
 export type Catalogue = Awaited<ReturnType<typeof openCatalogue>>;
 
 /** The device's copy of the catalogue. It has its own file, so that it never delays a tap. */
 export async function openCatalogue(database: SqlDatabase) {
   const { enqueueTask } = await openConnection(database, CATALOGUE_MIGRATIONS);
+  // A commit that is lost to a power failure is downloaded again, so it needs no fsync.
+  await database.execAsync(`PRAGMA synchronous = NORMAL; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const storedFeedState = await readFeedState(database);
   const feedStore = createStore<FeedState>(() => storedFeedState);
   const seriesStore = createStore<ReadonlyMap<string, Series>>(() => new Map());
@@ -40,13 +45,17 @@ export async function openCatalogue(database: SqlDatabase) {
     return ids.length === 0 ? [] : enqueueTask(() => selectSeries(database, ids));
   }
 
-  async function writeSeries(seriesList: readonly Series[], options: WriteOptions): Promise<void> {
+  async function writeSeries(
+    seriesList: readonly Series[],
+    options: WriteOptions,
+    writer = database,
+  ): Promise<void> {
     for (let offset = 0; offset < seriesList.length; offset += WRITE_BATCH_SIZE) {
       const batch = seriesList.slice(offset, offset + WRITE_BATCH_SIZE);
       let changedSeries: Series[] = [];
       await enqueueTask(() =>
-        runTransaction(database, async () => {
-          changedSeries = await upsertSeries(database, batch, options);
+        runTransaction(writer, async () => {
+          changedSeries = await upsertSeries(writer, batch, options);
         }),
       );
       publishSeries(changedSeries);
@@ -64,10 +73,11 @@ export async function openCatalogue(database: SqlDatabase) {
   }
 
   /** The cursor is written last, so an interrupted page is requested again. */
-  async function saveFeedPage(page: FeedPage): Promise<void> {
+  async function saveFeedPage(page: FeedPage, waitUntilIdle: () => Promise<void>): Promise<void> {
     const previous = feedStore.getState();
     const generation = page.reset ? previous.generation + 1 : previous.generation;
-    await writeSeries(page.series, { generation, isFromFeed: true });
+    const writer = deferStatements(database, waitUntilIdle);
+    await writeSeries(page.series, { generation, isFromFeed: true }, writer);
     const hasWholeFeed = !page.hasMore && !page.isFilling;
     if (hasWholeFeed) await hideObsoleteSeries(generation);
 

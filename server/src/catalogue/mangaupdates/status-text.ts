@@ -16,7 +16,7 @@ const STATUS_PATTERNS: [PubStatus, RegExp][] = [
   ['finished', /\b(completed?|finished)\b/i],
 ];
 
-export interface ParsedStatus {
+interface ParsedStatus {
   pubStatus: PubStatus;
   chapterCount: number | null;
 }
@@ -31,8 +31,9 @@ function findBracketedStatus(text: string): PubStatus | undefined {
 
 /** Reads the hand-edited Markdown of the `status` field. The overall chapter line decides. */
 export function parseStatusText(statusText: string): ParsedStatus {
-  const lines = splitMarkdownLines(statusText.replace(/[*_\\]/g, ''))
-    .map((line) => line.trim().replace(WHOLE_SERIES_LABEL, ''));
+  const lines = splitMarkdownLines(statusText.replace(/[*_\\]/g, '')).map((line) =>
+    line.trim().replace(WHOLE_SERIES_LABEL, ''),
+  );
   const wholeSeriesLines = lines.filter((line) => WHOLE_SERIES_LINE.test(line));
   const chapterLine = wholeSeriesLines.find((line) => CHAPTER_COUNT.test(line)) ?? '';
   const countMatch = CHAPTER_COUNT.exec(chapterLine);
