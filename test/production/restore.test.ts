@@ -18,6 +18,7 @@ const runProgram = promisify(execFile);
 let stack;
 let currentServer;
 let restoredUrl;
+let moderator;
 const accounts = {};
 const slugs = {};
 const recoveryCodes = {};
@@ -51,6 +52,7 @@ async function getRecoveryStatusCode(code) {
 }
 
 async function createDataBeforeBackup() {
+  moderator = await signInModerator(stack);
   accounts.kept = await createAccount();
   accounts.deleted = await createAccount();
   for (const listId of ['unshared', 'removed', 'takenDown'])
@@ -73,7 +75,7 @@ async function changeDataAfterBackup() {
   await accounts.kept.sendRequest('POST', '/v1/sync', {
     changes: { lists: [{ id: 'removed', removed: true, stamps: { removed: 2 } }] },
   });
-  await (await signInModerator(stack)).submitForm(`/admin/lists/${slugs.takenDown}/take-down`);
+  await moderator.submitForm(`/admin/lists/${slugs.takenDown}/take-down`);
   await createRecoveryCode(accounts.kept);
 }
 
@@ -146,4 +148,10 @@ test.each([
 test('a replaced recovery code stays invalid', async () => {
   expect(await getRecoveryStatusCode(recoveryCodes.kept)).toBe(200);
   expect(await getRecoveryStatusCode(recoveryCodes.replaced)).toBe(403);
+});
+
+test('moderators must sign in again', async () => {
+  const response = await currentServer.app.inject({ url: '/admin', cookies: moderator.cookies });
+
+  expect(response.headers.location).toBe('/admin/sign-in');
 });

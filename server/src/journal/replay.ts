@@ -37,6 +37,9 @@ export async function completeRestore(db: Database, journalDirectory: string) {
       await replayAccountWithdrawal(db, withdrawal, new Date(at));
     else await replayListWithdrawal(db, withdrawal);
   }
+  // These have been signed out of, or sent, since the backup.
+  await db.deleteFrom('moderatorSessions').execute();
+  await db.deleteFrom('pushMessages').execute();
   await db.updateTable('serverState').set({ epoch: randomUUID() }).execute();
   return { replayedCount: entries.length, truncatedLines };
 }
