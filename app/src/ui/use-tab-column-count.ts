@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { CONTENT_WIDTH, SPACING, useIsWideLayout } from './theme.ts';
 
-const SIDEBAR_WIDTH = 220;
+export const SIDEBAR_WIDTH = 220;
 
 /** How many columns of at least `columnWidth` fit in a tab's screen; known before any layout. */
 export function useTabColumnCount(columnWidth: number): number {

@@ -9,6 +9,7 @@ import { MAX_CHAPTER, TEXT_LIMITS } from '@tracker/core/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
 import { useSheetAction } from '../../data/hooks/use-sheet-action.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -56,7 +57,7 @@ export function PauseNoteSheet({ series, mode, onClose }: PauseNoteSheetProps) {
   return (
     <FormSheet
       title={t('series.pause.title')}
-      hasUnsavedInput={form.text !== initialForm.text}
+      hasUnsavedInput={!shallow(form, initialForm)}
       onClose={skipNote}
       footer={
         <SaveFooter
