@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { completeRestore } from '@tracker/server/journal/replay';
 import { expect, test } from 'vitest';
 import { setUpStack } from '../hiatus/support.ts';
 import { createAdminClient, signInModerator } from '../support/moderator.ts';
@@ -7,7 +8,7 @@ import { ROOT_DIRECTORY } from '../support/web-build.ts';
 const { stack } = setUpStack();
 
 function runModeratorCommand(args, input = '') {
-  const options = { cwd: ROOT_DIRECTORY, env: { DATABASE_URL: stack.databaseUrl } };
+  const options = { cwd: ROOT_DIRECTORY, env: stack.settings };
   return new Promise((resolve) => {
     execFile(
       process.execPath,
@@ -61,3 +62,17 @@ test.each(['reset-password', 'remove'])(
     expect((await client.getPage('/admin')).headers.location).toBe('/admin/sign-in');
   },
 );
+
+test.each(['remove', 'reset-password'])('a restore does not undo %s', async (command) => {
+  const username = `before-${command}`;
+  await runModeratorCommand(['add', username, '--password-stdin'], 'a long pass phrase');
+  const backupRows = await stack.db.selectFrom('moderators').selectAll().execute();
+  await runModeratorCommand([command, username]);
+  await stack.db.deleteFrom('moderators').execute();
+  await stack.db.insertInto('moderators').values(backupRows).execute();
+  expect(await canSignIn(username, 'a long pass phrase')).toBe(true);
+
+  await completeRestore(stack.db, stack.settings.JOURNAL_DIRECTORY);
+
+  expect(await canSignIn(username, 'a long pass phrase')).toBe(false);
+});

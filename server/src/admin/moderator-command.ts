@@ -4,6 +4,7 @@ import { CommandError } from '../command-error.ts';
 import { configSchema, parseSettings } from '../config.ts';
 import { connectDatabase, type Database } from '../database/connection.ts';
 import { migrateDatabase } from '../database/migrate.ts';
+import { openJournal } from '../journal/journal.ts';
 import { runCommand } from '../run-command.ts';
 import {
   createModerator,
@@ -12,6 +13,7 @@ import {
   resetModeratorPassword,
 } from './auth/moderators.ts';
 import { generatePassword } from './auth/passwords.ts';
+import { journalPasswordWithdrawal } from './withdrawals.ts';
 
 const USAGE = `Usage: npm run moderator -- <command>
   add <username> [--password-stdin]
@@ -31,6 +33,12 @@ function parseArguments() {
   }
 }
 
+async function withdrawPassword(db: Database, username: string, operation: () => Promise<void>) {
+  const settings = parseSettings(configSchema.pick({ JOURNAL_DIRECTORY: true }), process.env);
+  const journal = await openJournal(settings.JOURNAL_DIRECTORY, Date.now);
+  await journalPasswordWithdrawal(db, journal, username, operation);
+}
+
 /** Returns the requested operation, which resolves to the text to print. */
 function selectOperation(): (db: Database) => Promise<string> {
   const { positionals, values } = parseArguments();
@@ -40,19 +48,19 @@ function selectOperation(): (db: Database) => Promise<string> {
 
   if (command === 'remove') {
     return async (db) => {
-      await deleteModerator(db, username);
+      await withdrawPassword(db, username, () => deleteModerator(db, username));
       return `Removed ${username}.`;
     };
   }
   if (command !== 'add' && command !== 'reset-password') throw new CommandError(USAGE);
 
-  const storePassword = command === 'add' ? createModerator : resetModeratorPassword;
   const isGenerated = !values['password-stdin'];
   return async (db) => {
     const password = isGenerated
       ? generatePassword()
       : (await text(process.stdin)).replace(/\r?\n$/, '');
-    await storePassword(db, username, password);
+    if (command === 'add') await createModerator(db, username, password);
+    else await withdrawPassword(db, username, () => resetModeratorPassword(db, username, password));
     return `${username} can sign in at /admin.${isGenerated ? `\nPassword: ${password}` : ''}`;
   };
 }

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { appendFile, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { AccountWithdrawal } from '../accounts/withdrawals.ts';
+import type { ModeratorWithdrawal } from '../admin/withdrawals.ts';
 import type { ListWithdrawal } from '../lists/withdrawals.ts';
 
 /** Something that a database restore must not bring back. It holds ids and hashes only. */
-export type Withdrawal = AccountWithdrawal | ListWithdrawal;
+export type Withdrawal = AccountWithdrawal | ListWithdrawal | ModeratorWithdrawal;
 
 export interface Journal {
   /** Resolves once the entry is on disk. Call it as the last step of the transaction. */

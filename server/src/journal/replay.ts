@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { replayAccountWithdrawal } from '../accounts/withdrawals.ts';
+import { replayModeratorWithdrawal } from '../admin/withdrawals.ts';
 import type { Database } from '../database/connection.ts';
 import { replayListWithdrawal } from '../lists/withdrawals.ts';
 import type { Withdrawal } from './journal.ts';
@@ -29,14 +30,21 @@ async function readJournal(directory: string) {
   return { entries: entries.sort((first, second) => first.at - second.at), truncatedLines };
 }
 
+function replayEntry(db: Database, { at, withdrawal }: JournalEntry): Promise<void> {
+  switch (withdrawal.feature) {
+    case 'accounts':
+      return replayAccountWithdrawal(db, withdrawal, new Date(at));
+    case 'lists':
+      return replayListWithdrawal(db, withdrawal);
+    case 'admin':
+      return replayModeratorWithdrawal(db, withdrawal);
+  }
+}
+
 /** Prepares a restored database: replays the journal, then starts a new epoch. Idempotent. */
 export async function completeRestore(db: Database, journalDirectory: string) {
   const { entries, truncatedLines } = await readJournal(journalDirectory);
-  for (const { at, withdrawal } of entries) {
-    if (withdrawal.feature === 'accounts')
-      await replayAccountWithdrawal(db, withdrawal, new Date(at));
-    else await replayListWithdrawal(db, withdrawal);
-  }
+  for (const entry of entries) await replayEntry(db, entry);
   // These have been signed out of, or sent, since the backup.
   await db.deleteFrom('moderatorSessions').execute();
   await db.deleteFrom('pushMessages').execute();
