@@ -1,15 +1,17 @@
-import { EXTRA_WORD_QUERY_SIZE } from './match.ts';
+import type { NAME_MATCHERS } from './match.ts';
 import type { SearchText } from './search-text.ts';
 import { getMaxTypoCount } from './typos.ts';
 
 // A database can order literal matches itself. It cannot count typos, so it returns more.
 const CANDIDATE_LIMITS = { literal: 150, approximate: 1_000 };
 const ZONE_COUNTS = { oneTypo: 3, twoTypos: 4 };
+/** A query with this many words may have one that the name lacks. */
+const EXTRA_WORD_QUERY_SIZE = { min: 3, max: 8 };
 
 /** Describes the names that a database fetches. It may return names that do not match. */
 export interface CandidateFilter {
   /** A `literal` filter also selects the names whose initials are `key`. */
-  kind: 'literal' | 'oneTypo' | 'twoTypos' | 'extraWord';
+  kind: keyof typeof NAME_MATCHERS;
   key: string;
   /** Selects a name whose key contains every fragment of at least one alternative. */
   alternatives: string[][];

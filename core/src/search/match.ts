@@ -1,10 +1,8 @@
 import { hasCjkCharacter } from './fold.ts';
 import { getOffsetAfterArticle, listInitials, type SearchText } from './search-text.ts';
-import { findTypoMatchEnd, getMaxTypoCount } from './typos.ts';
+import { findTypoMatchEnd } from './typos.ts';
 
 const MIN_SUBSTRING_LENGTH = 3;
-/** A query with this many words may have one that the name lacks. */
-export const EXTRA_WORD_QUERY_SIZE = { min: 3, max: 8 };
 
 /** A lower tier is a better match. Within a tier, followers and rating decide. */
 export const MATCH_TIERS = {
@@ -31,7 +29,7 @@ export interface NameMatch {
   keyRanges: TextRange[];
 }
 
-export type NameMatcher = (query: SearchText, name: SearchText) => NameMatch | null;
+type NameMatcher = (query: SearchText, name: SearchText) => NameMatch | null;
 
 function createMatch(tier: number, offset: number, length: number): NameMatch {
   return { tier, keyRanges: [[offset, offset + length]] };
@@ -105,7 +103,7 @@ const matchSubstring: NameMatcher = ({ key }, name) => {
 };
 
 /** Matches a query whose characters all occur in the name. */
-export const matchLiterally: NameMatcher = (query, name) => {
+const matchLiterally: NameMatcher = (query, name) => {
   if (!query.words.every((word) => name.key.includes(word))) return matchInitials(query, name);
   return (
     matchPrefix(query, name) ??
@@ -122,22 +120,21 @@ function getTypoTier(name: SearchText, [start, end]: TextRange, typoCount: numbe
   return isWholeName ? MATCH_TIERS.wholeNameWithTypo : MATCH_TIERS.phraseWithTypo;
 }
 
-const matchWithTypos: NameMatcher = ({ key }, name) => {
-  const maxTypoCount = getMaxTypoCount(key);
-  const startOffsets = listStartOffsets(key, name);
-  for (let typoCount = 1; typoCount <= maxTypoCount; typoCount++) {
-    for (const start of startOffsets) {
-      const end = findTypoMatchEnd(key, name.key, start, typoCount);
-      if (end === -1) continue;
-      return { tier: getTypoTier(name, [start, end], typoCount), keyRanges: [[start, end]] };
-    }
+function matchWithTypos(
+  { key }: SearchText,
+  name: SearchText,
+  typoCount: number,
+): NameMatch | null {
+  if (name.key.length < key.length - typoCount) return null;
+  for (const start of listStartOffsets(key, name)) {
+    const end = findTypoMatchEnd(key, name.key, start, typoCount);
+    if (end === -1) continue;
+    return { tier: getTypoTier(name, [start, end], typoCount), keyRanges: [[start, end]] };
   }
   return null;
-};
+}
 
 const matchWithExtraWord: NameMatcher = ({ words, key }, name) => {
-  const { min, max } = EXTRA_WORD_QUERY_SIZE;
-  if (words.length < min || words.length > max) return null;
   const sharedWords = words.filter((word) => name.words.includes(word));
   // Short words alone, such as "of the", say nothing about the name.
   if (sharedWords.length < words.length - 1 || sharedWords.join('').length * 2 <= key.length) {
@@ -146,6 +143,10 @@ const matchWithExtraWord: NameMatcher = ({ words, key }, name) => {
   return { tier: MATCH_TIERS.extraWord, keyRanges: locateWords(sharedWords, name).keyRanges };
 };
 
-/** Matches a query that has typos, or one word that the name lacks. */
-export const matchApproximately: NameMatcher = (query, name) =>
-  matchWithTypos(query, name) ?? matchWithExtraWord(query, name);
+/** The matcher of each kind of `CandidateFilter`. */
+export const NAME_MATCHERS = {
+  literal: matchLiterally,
+  oneTypo: (query, name) => matchWithTypos(query, name, 1),
+  twoTypos: (query, name) => matchWithTypos(query, name, 2),
+  extraWord: matchWithExtraWord,
+} satisfies Record<string, NameMatcher>;

@@ -1,4 +1,5 @@
-import { matchApproximately, matchLiterally, type NameMatcher } from './match.ts';
+import { generateCandidateFilters } from './candidate-filters.ts';
+import { NAME_MATCHERS } from './match.ts';
 import { parseSearchText, type SearchText } from './search-text.ts';
 
 /**
@@ -29,9 +30,13 @@ export function createNameFilter() {
       return items.filter((item) => getNames(item).some((name) => name.includes(symbols)));
     }
 
-    const filterItems = (matchName: NameMatcher) =>
-      items.filter((item) => getNames(item).some((name) => matchName(query, parseName(name))));
-    const literalMatches = filterItems(matchLiterally);
-    return literalMatches.length > 0 ? literalMatches : filterItems(matchApproximately);
+    for (const { kind } of generateCandidateFilters(query)) {
+      const matchName = NAME_MATCHERS[kind];
+      const matches = items.filter((item) =>
+        getNames(item).some((name) => matchName(query, parseName(name))),
+      );
+      if (matches.length > 0) return matches;
+    }
+    return [];
   };
 }

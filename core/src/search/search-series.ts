@@ -1,12 +1,6 @@
 import { generateCandidateFilters, type CandidateFilter } from './candidate-filters.ts';
 import { convertKeyRanges } from './highlight.ts';
-import {
-  MATCH_TIERS,
-  matchApproximately,
-  matchLiterally,
-  type NameMatch,
-  type TextRange,
-} from './match.ts';
+import { MATCH_TIERS, NAME_MATCHERS, type NameMatch, type TextRange } from './match.ts';
 import { isQueryLongEnough, parseSearchText, type SearchText } from './search-text.ts';
 
 const MAX_RESULT_COUNT = 20;
@@ -62,7 +56,7 @@ async function findMatches(
   const matches: MatchedCandidate[] = [];
   for (const filter of generateCandidateFilters(query)) {
     const isLiteral = filter.kind === 'literal';
-    const matchName = isLiteral ? matchLiterally : matchApproximately;
+    const matchName = NAME_MATCHERS[filter.kind];
     for (const candidate of await findCandidates(filter)) {
       const match = matchName(query, parseSearchText(candidate.name));
       if (match) matches.push({ ...candidate, ...match });

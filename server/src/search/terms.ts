@@ -12,7 +12,7 @@ const DELETION_PREFIX_LENGTH = 5;
 /** Below this length, the fragments around a typo are too common to select by. */
 const MIN_FRAGMENTED_KEY_LENGTH = 9;
 /** More terms than this cost more to intersect than they filter out. */
-const MAX_TERMS_PER_ALTERNATIVE = 6;
+const MAX_TERMS_PER_ALTERNATIVE = 8;
 
 /** Each CJK character of `text`, and each trigram of its other characters. */
 function listGrams(text: string): string[] {
