@@ -3,6 +3,7 @@ import { downloadImage } from '@tracker/server/covers/download-image';
 import Fastify from 'fastify';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, vi } from 'vitest';
+import { rebaseCoverUrls } from '../../dev/mangaupdates/rebase-cover-urls.ts';
 import { insertSeries } from '../support/series.ts';
 import { test, updateSeries } from './support.ts';
 
@@ -60,6 +61,18 @@ describe('GET /covers/:id', () => {
 
     expect(after.statusCode).toBe(200);
     expect(after.rawPayload.equals(before.rawPayload)).toBe(false);
+  });
+
+  test('serves a cover stored under an earlier stand-in port after rebaseCoverUrls', async ({
+    stack,
+  }) => {
+    const { id } = await insertCoveredSeries(stack, {
+      sourceCoverUrl: 'http://127.0.0.1:1/covers/1.jpg',
+    });
+
+    await rebaseCoverUrls(stack);
+
+    expect((await stack.app.inject(`/covers/${id}`)).statusCode).toBe(200);
   });
 
   test('answers 404 for a series without a cover', async ({ stack }) => {
