@@ -1,9 +1,7 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { showErrorToast } from '../../ui/toast.tsx';
+import { useOpenUrl } from '../../ui/use-open-url.ts';
 
 interface ExternalLinkRowProps {
   title: string;
@@ -13,14 +11,11 @@ interface ExternalLinkRowProps {
 }
 
 export function ExternalLinkRow({ url, ...content }: ExternalLinkRowProps) {
-  const { t } = useTranslation();
-  const openUrl = () => {
-    Linking.openURL(url).catch(() => showErrorToast(t('settings.linkFailed')));
-  };
+  const openUrl = useOpenUrl();
   return (
     <ListRow
       {...content}
-      onPress={openUrl}
+      onPress={() => openUrl(url)}
       accessory={<Icon icon={ArrowUpRight} color="textMuted" size={18} />}
     />
   );
