@@ -11,6 +11,7 @@ import { Seal } from '../ui/Seal.tsx';
 import { Text } from '../ui/Text.tsx';
 import { RADIUS, SPACING, useIsWideLayout } from '../ui/theme.ts';
 import { Touchable } from '../ui/Touchable.tsx';
+import { SIDEBAR_WIDTH } from '../ui/use-tab-column-count.ts';
 import type { TabParamList } from './routes.ts';
 
 const TAB_ICONS = {
@@ -88,7 +89,7 @@ const useStyles = createStyles((colors) => ({
   },
   bottomTab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
   sidebar: {
-    width: 220,
+    width: SIDEBAR_WIDTH,
     gap: SPACING.xl,
     padding: SPACING.md,
     borderRightWidth: 1,
