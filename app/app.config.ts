@@ -20,16 +20,15 @@ function validateStoreSettings(): void {
 
 /** Adds the publisher's identifiers to app.json. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const { APP_BUNDLE_ID, EAS_PROJECT_ID, GOOGLE_SERVICES_JSON, EAS_BUILD } = process.env;
-  if (EAS_BUILD) validateStoreSettings();
+  if (process.env.EAS_BUILD) validateStoreSettings();
   return {
     ...config,
-    ios: { ...config.ios, bundleIdentifier: APP_BUNDLE_ID },
+    ios: { ...config.ios, bundleIdentifier: process.env.APP_BUNDLE_ID },
     android: {
       ...config.android,
-      package: APP_BUNDLE_ID,
-      googleServicesFile: GOOGLE_SERVICES_JSON,
+      package: process.env.APP_BUNDLE_ID,
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     },
-    extra: { eas: { projectId: EAS_PROJECT_ID } },
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   };
 }

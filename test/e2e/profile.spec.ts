@@ -140,6 +140,18 @@ for (const [category, name] of [
   });
 }
 
+test('the item that opened the Paywall is equipped after the upgrade', async ({
+  openApp,
+  account,
+}) => {
+  const page = await openApp({ account, path: '/banners' });
+  await page.getByRole('radio', { name: 'Moonlit Duel' }).click();
+
+  await page.getByRole('button', { name: 'Start free trial' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Moonlit Duel' })).toBeChecked();
+});
+
 test('Pro cosmetics revert on a lapse and return with Pro', async ({
   openApp,
   proAccount,
