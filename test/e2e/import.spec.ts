@@ -5,7 +5,6 @@ import { buildMalXml, buildMihonBackup } from '../import/sample-files.ts';
 import { insertSeries } from '../support/series.ts';
 import { listSeriousViolations } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
-import { setAirplaneMode } from './support/network.ts';
 
 const SERIES_SEEDS = [
   { title: 'Crimson Ledger' },
