@@ -14,7 +14,7 @@ export interface StoreTransaction {
 }
 
 /** `deferred` is Ask to Buy: an approval arrives later as a transaction, a refusal never does. */
-export type PurchaseResult =
+type PurchaseResult =
   { outcome: 'purchased'; transaction: StoreTransaction } | { outcome: 'cancelled' | 'deferred' };
 
 export interface PurchaseStore {

@@ -6,7 +6,7 @@ import type { ListReport } from './reports.ts';
 import { applySharingBan, applyTakedown, deleteReports } from './sanctions.ts';
 import { findSharedListKey } from './shares.ts';
 
-export interface ReportedList extends ListContent {
+interface ReportedList extends ListContent {
   slug: string;
   /** Oldest first. */
   reports: ListReport[];

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Database } from '../database/connection.ts';
 import type { ListKey } from './tables.ts';
 
-export const REPORT_REASONS = ['hate', 'sexual', 'spam', 'privacy', 'other'] as const;
+const REPORT_REASONS = ['hate', 'sexual', 'spam', 'privacy', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const MAX_REPORT_DETAILS_LENGTH = 500;

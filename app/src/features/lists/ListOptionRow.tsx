@@ -2,7 +2,8 @@ import { MAX_SERIES_PER_LIST } from '@tracker/core/limits';
 import { addSeriesToList, removeSeriesFromList } from '@tracker/core/lists/actions';
 import { isListFull } from '@tracker/core/lists/list-limits';
 import type { List } from '@tracker/core/sync/records';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import ListCheck from 'lucide-react-native/icons/list-check';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useLibraryAction } from '../../data/hooks/use-library-action.ts';
@@ -22,6 +23,7 @@ export function ListOptionRow({ list, seriesId, onRefuse }: ListOptionRowProps) 
   const seriesIds = useListSeriesIds(list);
   const isReadOnly = useIsListReadOnly(list.id);
   const isMember = seriesIds.includes(seriesId);
+  const membershipIcon = isMember ? ListCheck : ListPlus;
 
   async function toggleMembership(): Promise<void> {
     const createAction = isMember ? removeSeriesFromList : addSeriesToList;
@@ -35,7 +37,7 @@ export function ListOptionRow({ list, seriesId, onRefuse }: ListOptionRowProps) 
   return (
     <OptionRow
       role="checkbox"
-      icon={isReadOnly ? Lock : ListOrdered}
+      icon={isReadOnly ? Lock : membershipIcon}
       title={list.name}
       description={
         isReadOnly

@@ -3,12 +3,15 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { ProArtwork } from './ProArtwork.tsx';
 import type { PaywallReason } from './use-open-paywall.ts';
+
+// In a shorter window the artwork would push the purchase button out of view.
+const MIN_ARTWORK_WINDOW_HEIGHT = 700;
 
 const BENEFITS = [
   { name: 'reading', icon: InfinityIcon },
@@ -18,6 +21,7 @@ const BENEFITS = [
 
 export function ProPitch({ reason }: { reason: PaywallReason }) {
   const { t } = useTranslation();
+  const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_WINDOW_HEIGHT;
   // A deep link can name any reason, so the second key is the fallback.
   const explanation = t(
     [`paywall.reasons.${reason}`, 'paywall.reasons.settings'],
@@ -25,7 +29,7 @@ export function ProPitch({ reason }: { reason: PaywallReason }) {
   );
   return (
     <>
-      <ProArtwork />
+      {hasArtwork && <ProArtwork />}
       <View>
         <Text variant="hero" role="heading" aria-level={1}>
           {t('paywall.title')}

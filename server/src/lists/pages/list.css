@@ -195,10 +195,9 @@ body:has(.hero) .site-header {
 }
 
 .rank {
-  position: relative;
-  align-self: flex-start;
+  position: absolute;
   min-width: 44px;
-  margin: -26px 0 0 8px;
+  margin: -12px 0 0 -8px;
   padding: 0 8px 3px;
   border: 3px solid var(--background);
   border-radius: 13px;

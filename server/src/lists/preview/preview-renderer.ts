@@ -19,7 +19,7 @@ const MAX_QUEUED_PREVIEWS = 8;
 const RENDER_TIMEOUT_MS = 30_000;
 const RENDER_COMMAND_PATH = path.join(import.meta.dirname, 'render-command.ts');
 
-/** Drawing fragments glibc's heap by hundreds of megabytes, which only a process exit releases. */
+/** Repeated drawing fragments glibc's heap, and only a process exit releases that memory. */
 async function renderInChildProcess(content: PreviewContent): Promise<Buffer> {
   const execution = promisify(execFile)(process.execPath, [RENDER_COMMAND_PATH], {
     encoding: 'buffer',
