@@ -75,7 +75,7 @@ body:has(.hero) .site-header {
 .hero h1 {
   margin: 14px 0 0;
   font-size: clamp(1.875rem, 5.2vw, 3.75rem);
-  /* The display face has one weight; this makes a fallback for Korean or Chinese as heavy. */
+  /* The display face has one weight; this asks for a bold fallback for Korean or Chinese. */
   font-weight: 800;
   font-synthesis: none;
   line-height: 1.12;
