@@ -8,6 +8,7 @@ import { CommandError } from '@tracker/server/command-error';
 import { runCommand } from '@tracker/server/run-command';
 import closeWithGrace from 'close-with-grace';
 import { prepareDevCatalogue, reportCatalogueProgress } from './mangaupdates/dev-catalogue.ts';
+import { rebaseCoverUrls } from './mangaupdates/rebase-cover-urls.ts';
 import { createDevModerator } from './moderator.ts';
 import { isPortFree } from './stack/ports.ts';
 import { startStack, type Stack } from './stack/start-stack.ts';
@@ -71,6 +72,7 @@ await runCommand(async () => {
     standInPort,
     settings: { CORS_ORIGINS: `http://localhost:${appPort},http://127.0.0.1:${appPort}` },
   });
+  await rebaseCoverUrls(stack);
   const moderator = await createDevModerator(stack.db);
 
   const expo = startExpo(appPort, stack);
