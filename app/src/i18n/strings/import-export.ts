@@ -178,7 +178,7 @@ export const importExport = defineStrings({
       incomplete: {
         title: 'Le catalogue est encore incomplet',
         message:
-          'Cet appareil connaît {{series}}. Vérifiez votre connexion et réessayez dans un instant, sinon les séries manquantes deviendront des séries perso.',
+          'Cet appareil connaît {{series}}. Vérifiez votre connexion et réessayez dans un instant, sinon les séries manquantes deviendront des séries personnelles.',
       },
       skip: 'Continuer quand même',
     },

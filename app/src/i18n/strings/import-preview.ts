@@ -114,12 +114,12 @@ export const importPreview = defineStrings({
     tab: {
       review: {
         label: 'À confirmer',
-        hint: 'Touchez la bonne couverture. Sans réponse, la série devient une série perso, à associer plus tard.',
+        hint: 'Touchez la bonne couverture. Sans réponse, la série devient une série personnelle, à associer plus tard.',
       },
       matched: { label: 'Reconnues', hint: 'Trouvées dans le catalogue.' },
       custom: {
-        label: 'Perso',
-        hint: 'Absentes du catalogue, comme la plupart des mangas japonais. Vous les suivez comme séries perso, en privé.',
+        label: 'Personnelles',
+        hint: 'Absentes du catalogue, comme la plupart des mangas japonais. Vous les suivez comme séries personnelles, en privé.',
       },
       merged: {
         label: 'Doublons',
@@ -142,11 +142,11 @@ export const importPreview = defineStrings({
       rating_one: '{{count, number}} étoile',
       rating_other: '{{count, number}} étoiles',
       nameInFile: 'Dans votre liste : {{title}}',
-      unlink: 'Ce n’est pas {{title}} : garder en série perso',
+      unlink: 'Ce n’est pas {{title}} : garder en série personnelle',
       search: 'Chercher {{title}} dans le catalogue',
       searchTitle: 'Chercher dans le catalogue',
       none: 'Aucune',
-      keepCustom: 'Série perso',
+      keepCustom: 'Série personnelle',
     },
   },
 });
