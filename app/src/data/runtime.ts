@@ -2,6 +2,7 @@ import type { DeviceServices } from '../platform/device-services.ts';
 import { createApiClient } from './api/client.ts';
 import { createSessionManager } from './api/session.ts';
 import { openCatalogue } from './catalogue/catalogue.ts';
+import { deferStatements } from './catalogue/defer-statements.ts';
 import { createLibrary } from './library/library.ts';
 import { clearLibraryStorage, openLibraryStorage } from './library/storage.ts';
 import { openPreferences } from './preferences.ts';
@@ -12,7 +13,11 @@ export type Runtime = Awaited<ReturnType<typeof openRuntime>>;
 /** Opens the data layer. It makes no network request and has no dependency on React. */
 export async function openRuntime(services: DeviceServices & { serverUrl: string }) {
   const storage = await openLibraryStorage(await services.openDatabase('library.db'));
-  const catalogue = await openCatalogue(await services.openDatabase('catalogue.db'));
+  // In a browser both files share one worker; this way a tap waits for one statement at most.
+  const waitForLibrary = () => storage.enqueueTask(async () => {});
+  const catalogue = await openCatalogue(
+    deferStatements(await services.openDatabase('catalogue.db'), waitForLibrary),
+  );
   const preferences = await openPreferences(storage);
 
   const session = createSessionManager(services, async () => {

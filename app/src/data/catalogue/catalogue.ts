@@ -4,7 +4,6 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { SqlDatabase } from '../../platform/sql-database.ts';
 import { openConnection, runTransaction, type TaskQueue } from '../sqlite/connection.ts';
-import { deferStatements } from './defer-statements.ts';
 import { readFeedState, writeFeedState, type FeedState } from './feed-state.ts';
 import { CATALOGUE_MIGRATIONS } from './migrations.ts';
 import {
@@ -45,17 +44,13 @@ export async function openCatalogue(database: SqlDatabase) {
     return ids.length === 0 ? [] : enqueueTask(() => selectSeries(database, ids));
   }
 
-  async function writeSeries(
-    seriesList: readonly Series[],
-    options: WriteOptions,
-    writer = database,
-  ): Promise<void> {
+  async function writeSeries(seriesList: readonly Series[], options: WriteOptions): Promise<void> {
     for (let offset = 0; offset < seriesList.length; offset += WRITE_BATCH_SIZE) {
       const batch = seriesList.slice(offset, offset + WRITE_BATCH_SIZE);
       let changedSeries: Series[] = [];
       await enqueueTask(() =>
-        runTransaction(writer, async () => {
-          changedSeries = await upsertSeries(writer, batch, options);
+        runTransaction(database, async () => {
+          changedSeries = await upsertSeries(database, batch, options);
         }),
       );
       publishSeries(changedSeries);
@@ -73,11 +68,10 @@ export async function openCatalogue(database: SqlDatabase) {
   }
 
   /** The cursor is written last, so an interrupted page is requested again. */
-  async function saveFeedPage(page: FeedPage, waitUntilIdle: () => Promise<void>): Promise<void> {
+  async function saveFeedPage(page: FeedPage): Promise<void> {
     const previous = feedStore.getState();
     const generation = page.reset ? previous.generation + 1 : previous.generation;
-    const writer = deferStatements(database, waitUntilIdle);
-    await writeSeries(page.series, { generation, isFromFeed: true }, writer);
+    await writeSeries(page.series, { generation, isFromFeed: true });
     const hasWholeFeed = !page.hasMore && !page.isFilling;
     if (hasWholeFeed) await hideObsoleteSeries(generation);
 
