@@ -5,7 +5,7 @@ import {
 } from '@tracker/core/library/actions/chapters';
 import { removeEntry, setStatus, updateEntry } from '@tracker/core/library/actions/entries';
 import { findEntry, getChapter, listEntries } from '@tracker/core/library/selectors';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { addEntries, openTestPhone } from '../support/phone.ts';
 import { createSecret } from '../support/reader.ts';
 import { startTestStack } from '../support/stack.ts';
@@ -153,4 +153,23 @@ test('the clock correction leaves the stamps of a restored backup unchanged', as
   await skewedPhone.sync.syncNow();
 
   expect((await skewedPhone.library.exportRows()).entries).toEqual(backup.entries);
+});
+
+test('an edit made after a suspension during a sync beats an earlier edit', async () => {
+  const options = { secret: createSecret(), getTime: () => time };
+  const otherPhone = await openTestPhone(stack, options);
+  const suspendedPhone = await openTestPhone(stack, { ...options, fetch: vi.fn(fetch) });
+  await suspendedPhone.sync.syncNow();
+  suspendedPhone.services.fetch.mockImplementationOnce(async (url, init) => {
+    const response = await fetch(url, init);
+    time += 3_600_000;
+    await runActions(otherPhone, [updateEntry(SERIES_ID, { rating: 1 })]);
+    return response;
+  });
+  await suspendedPhone.sync.syncNow();
+  await runActions(suspendedPhone, [updateEntry(SERIES_ID, { rating: 5 })]);
+
+  await syncAll([suspendedPhone, otherPhone]);
+
+  expect(findEntry(otherPhone.library.getState(), SERIES_ID).rating).toBe(5);
 });

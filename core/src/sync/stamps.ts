@@ -13,6 +13,18 @@ export function stampFields<Row extends SyncRecord>(record: Row, fields: object,
 }
 
 /**
+ * Returns the offset (server time minus device time) nearest to `previousOffset` that places
+ * `serverTime` between the device's `sendTime` and `receiveTime`. A response that is read late,
+ * because the app was suspended, therefore does not move the clock.
+ */
+export function estimateClockOffset(
+  previousOffset: number,
+  { sendTime, serverTime, receiveTime }: Record<'sendTime' | 'serverTime' | 'receiveTime', number>,
+): number {
+  return Math.max(Math.min(previousOffset, serverTime - sendTime), serverTime - receiveTime);
+}
+
+/**
  * Shifts the stamps that a device created before it knew the server clock by `clockOffset`.
  * Stamps up to `restoredStamp` came from a backup: they are correct, and later edits stay above.
  */

@@ -72,5 +72,9 @@ export async function sendHttpRequest<Result>(
     throw new ApiError(response.status, error?.code ?? 'unknown', message);
   }
   if (json === undefined) throw new NetworkError(`${request.path} did not answer with JSON`);
-  return request.schema.parse(json);
+  const result = request.schema.safeParse(json);
+  if (result.success) return result.data;
+  // On Android, expo/fetch resolves an interrupted body with the bytes received, possibly none.
+  if (json === null) throw new NetworkError(`${request.path} answered with an empty body`);
+  throw new ApiError(response.status, 'invalid_response', result.error.message);
 }

@@ -19,11 +19,14 @@ export type SessionStatus =
 type SessionDependencies = HttpDependencies &
   Pick<DeviceServices, 'secretStore' | 'getRandomBytes'>;
 
+/** `request`: this device deleted the account. `refusal`: the server answered 410 to its secret. */
+type WipeCause = 'request' | 'refusal';
+
 export type SessionManager = ReturnType<typeof createSessionManager>;
 
 export function createSessionManager(
   dependencies: SessionDependencies,
-  clearLocalData: () => Promise<void>,
+  clearLocalData: (cause: WipeCause) => Promise<void>,
 ) {
   const { secretStore, getRandomBytes } = dependencies;
   const statusStore = createStore<SessionStatus>(() => ({ state: 'unknown' }));
@@ -57,16 +60,16 @@ export function createSessionManager(
     });
   }
 
-  async function wipeDevice(): Promise<void> {
+  async function wipeDevice(cause: WipeCause): Promise<void> {
     // In this order, an interruption repeats the wipe and never uploads the deleted library.
-    await clearLocalData();
+    await clearLocalData(cause);
     await storeNextSecret();
     statusStore.setState({ state: 'deleted' }, true);
   }
 
   async function handleRefusal({ code }: ApiError): Promise<void> {
     if (code === SECRET_REVOKED) statusStore.setState({ state: 'revoked' }, true);
-    if (code === ACCOUNT_DELETED) await wipeDevice();
+    if (code === ACCOUNT_DELETED) await wipeDevice('refusal');
   }
 
   async function openSession(): Promise<SessionResponse> {
@@ -113,6 +116,6 @@ export function createSessionManager(
       }),
 
     /** Erases the local data of a deleted account and moves to a new one. */
-    wipeDevice: () => runExclusive(wipeDevice),
+    wipeDevice: () => runExclusive(() => wipeDevice('request')),
   };
 }

@@ -34,6 +34,7 @@ export function createSyncScheduler(dependencies: SyncDependencies) {
   const runExclusive = pLimit(1);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStarted = false;
+  let isSyncQueued = false;
   let failureCount = 0;
 
   function scheduleSync(delayMs: number): void {
@@ -42,12 +43,13 @@ export function createSyncScheduler(dependencies: SyncDependencies) {
   }
 
   async function runSync(): Promise<void> {
+    isSyncQueued = false;
     clearTimeout(timer);
     try {
-      const { hasRefusedRows } = await syncLibrary(dependencies);
+      const outcome = await syncLibrary(dependencies);
       failureCount = 0;
       statusStore.setState(
-        hasRefusedRows ? { state: 'attention', reason: 'refused_rows' } : { state: 'saved' },
+        outcome === 'saved' ? { state: 'saved' } : { state: 'attention', reason: outcome },
         true,
       );
     } catch (error) {
@@ -59,6 +61,9 @@ export function createSyncScheduler(dependencies: SyncDependencies) {
   }
 
   function requestSync(): void {
+    // Each queued sync can take a full timeout, and would delay `syncNow` by as much.
+    if (isSyncQueued) return;
+    isSyncQueued = true;
     // A failure is reported through statusStore and retried by the timer.
     runExclusive(runSync).catch(() => {});
   }

@@ -30,19 +30,19 @@ export function deleteAccount({
   sync,
 }: Pick<Runtime, 'api' | 'session' | 'sync'>): Promise<DeletionResponse> {
   return sync.runWithoutSync(async () => {
-    try {
-      const response = await api.sendRequest({
+    const response = await api
+      .sendRequest({
         method: 'DELETE',
         path: '/v1/account',
         schema: deletionResponseSchema,
         timeoutMs: DELETION_TIMEOUT_MS,
+      })
+      .catch((error: unknown) => {
+        // ACCOUNT_DELETED means that an earlier attempt succeeded.
+        if (!(error instanceof ApiError && error.code === ACCOUNT_DELETED)) throw error;
+        return { needsManualAppleRevocation: false };
       });
-      await session.wipeDevice();
-      return response;
-    } catch (error) {
-      // An earlier attempt succeeded, and the refused session has already wiped the device.
-      if (!(error instanceof ApiError && error.code === ACCOUNT_DELETED)) throw error;
-      return { needsManualAppleRevocation: false };
-    }
+    await session.wipeDevice();
+    return response;
   });
 }

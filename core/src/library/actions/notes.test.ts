@@ -46,3 +46,12 @@ test('editing replaces only the current note', async () => {
 
   expect(listTexts(state)).toEqual(['second', 'first']);
 });
+
+test('a new note is current although an earlier note is dated in the future', async () => {
+  const pauseInFuture = (state, context) =>
+    pauseSeries(ID, buildDetails('first'))(state, { ...context, now: Date.UTC(2030, 0, 1) });
+
+  const state = await applyActions(pauseInFuture, pauseSeries(ID, buildDetails('second')));
+
+  expect(findCurrentNote(state, ID)?.text).toBe('second');
+});

@@ -1,6 +1,7 @@
 import type { FieldsOf } from '../../sync/records.ts';
 import { combineActions, type LibraryAction } from '../edit.ts';
 import { findCurrentNote, type PauseDetails } from '../pause-note.ts';
+import { listNotes } from '../selectors.ts';
 import { setStatus, updateEntry } from './entries.ts';
 
 function updateNote(noteId: string, fields: Partial<FieldsOf<'notes'>>): LibraryAction {
@@ -20,8 +21,10 @@ function addPauseDetails(seriesId: string, details: PauseDetails): LibraryAction
     const { text, chapter, notifyAtChapter } = details;
     const actions = [updateEntry(seriesId, { notifyAtChapter })];
     if (text !== '' || chapter !== null) {
-      const fields = { seriesId, text, chapter, createdAt: context.now };
-      actions.push(updateNote(context.createId(), fields));
+      // The new note must sort first even if an earlier one was dated by a clock that ran ahead.
+      const [newestNote] = listNotes(state, seriesId);
+      const createdAt = Math.max(context.now, (newestNote?.createdAt ?? 0) + 1);
+      actions.push(updateNote(context.createId(), { seriesId, text, chapter, createdAt }));
     }
     return combineActions(actions)(state, context);
   };
