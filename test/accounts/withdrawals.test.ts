@@ -5,20 +5,24 @@ import {
   createRecoveryCode,
   deleteAccount,
 } from '@tracker/app/src/features/account/account-requests.ts';
-import { signInWithRecoveryCode } from '@tracker/app/src/features/account/sign-in.ts';
+import {
+  completeSignIn,
+  signInWithRecoveryCode,
+} from '@tracker/app/src/features/account/sign-in.ts';
 import { completeRestore } from '@tracker/server/journal/replay';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createReader } from '../support/reader.ts';
 import { startTestStack } from '../support/stack.ts';
 import {
   getUserId,
+  listSeriesIds,
   listTablesContaining,
   openPhoneWith,
   readAccountStatus,
   signInPhone,
 } from './support.ts';
 
-const ACCOUNT_TABLES = ['users', 'credentials', 'appleIdentities', 'recoveryCodes'];
+const ACCOUNT_TABLES = ['users', 'credentials', 'appleIdentities', 'recoveryCodes', 'entries'];
 
 let stack;
 let restoredStack;
@@ -46,8 +50,13 @@ async function getRestoredSessionStatus(secret) {
   return (await restoredStack.app.inject(request)).statusCode;
 }
 
-async function createAccount() {
-  const phone = await openPhoneWith(stack);
+async function getRestoredRecoveryStatus(code) {
+  const reader = await createReader(restoredStack);
+  return (await reader.sendRequest('POST', '/v1/account/recover', { code })).statusCode;
+}
+
+async function createAccount(entries) {
+  const phone = await openPhoneWith(stack, entries);
   return { phone, userId: getUserId(phone), secret: await phone.services.secretStore.readSecret() };
 }
 
@@ -84,18 +93,62 @@ test('a deletion also removes an account that was merged in after the backup', a
   expect(await listTablesContaining(restoredStack, [survivor.userId, absorbed.userId])).toEqual([]);
 });
 
+test.each([
+  ['both accounts', ['survivor', 'absorbed']],
+  ['the surviving account', ['survivor']],
+  ['the absorbed account', ['absorbed']],
+  ['neither account', []],
+])('a merge stands when the backup has %s', async (_, backedUpNames) => {
+  const accounts = {};
+  for (const name of backedUpNames) accounts[name] = await createAccount();
+  await takeBackup();
+  const { survivor = await createAccount(), absorbed = await createAccount() } = accounts;
+  await signInWithRecoveryCode(absorbed.phone, await createRecoveryCode(survivor.phone));
+
+  await replayJournal();
+  await replayJournal();
+
+  for (const { secret } of [survivor, absorbed]) {
+    expect(await createReader(restoredStack, secret)).toMatchObject({ userId: survivor.userId });
+  }
+});
+
+test('a replayed merge keeps the libraries of both accounts', async () => {
+  const survivor = await createAccount([{ seriesId: '1' }]);
+  const absorbed = await createAccount([{ seriesId: '2' }]);
+  await takeBackup();
+  const code = await createRecoveryCode(survivor.phone);
+  const { pending } = await signInWithRecoveryCode(absorbed.phone, code);
+  await completeSignIn(absorbed.phone, pending.ticket, 'merge');
+
+  await replayJournal();
+
+  const phone = await openPhoneWith(restoredStack, [], { secret: survivor.secret });
+  expect(listSeriesIds(phone)).toEqual(['1', '2']);
+});
+
 test('a replaced recovery code stays refused', async () => {
   const { phone } = await createAccount();
   const code = await createRecoveryCode(phone);
   await takeBackup();
   await createRecoveryCode(phone);
-  const reader = await createReader(restoredStack);
-  const submitCode = () => reader.sendRequest('POST', '/v1/account/recover', { code });
-  expect((await submitCode()).statusCode).toBe(200);
+  expect(await getRestoredRecoveryStatus(code)).toBe(200);
+
+  await replayJournal();
+  await replayJournal();
+
+  expect(await getRestoredRecoveryStatus(code)).toBe(403);
+});
+
+test('a recovery code that is newer than the backup works', async () => {
+  const { phone } = await createAccount();
+  await createRecoveryCode(phone);
+  await takeBackup();
+  const code = await createRecoveryCode(phone);
 
   await replayJournal();
 
-  expect((await submitCode()).statusCode).toBe(403);
+  expect(await getRestoredRecoveryStatus(code)).toBe(200);
 });
 
 test('an unlinked Apple ID stays unlinked, and its phones stay signed out', async () => {

@@ -2,13 +2,15 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { setChapter } from '@tracker/core/library/actions/chapters';
-import { getChapter, listEntries } from '@tracker/core/library/selectors';
+import { getChapter, listActiveLists, listEntries } from '@tracker/core/library/selectors';
 import { createServer } from '@tracker/server/create-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { dropDatabase } from '../../dev/stack/postgres.ts';
+import { createBuyer, sendNotification } from '../subscriptions/support.ts';
 import { signInModerator } from '../support/moderator.ts';
 import { openTestPhone } from '../support/phone.ts';
 import { createReader } from '../support/reader.ts';
+import { insertSeries } from '../support/series.ts';
 import { createTestDatabase, startTestStack } from '../support/stack.ts';
 import { ROOT_DIRECTORY } from '../support/web-build.ts';
 import { shareNewList } from './support.ts';
@@ -22,6 +24,7 @@ let moderator;
 const accounts = {};
 const slugs = {};
 const recoveryCodes = {};
+const seriesIds = {};
 
 async function fetchFromCurrentServer(url, { method, headers, body }) {
   const response = await currentServer.app.inject({ url, method, headers, body });
@@ -51,6 +54,22 @@ async function getRecoveryStatusCode(code) {
   return (await reader.sendRequest('POST', '/v1/account/recover', { code })).statusCode;
 }
 
+async function signInReader(reader, owner) {
+  const code = await createRecoveryCode(owner);
+  const { ticket } = (await reader.sendRequest('POST', '/v1/account/recover', { code })).json();
+  await reader.sendRequest('POST', '/v1/account/merge', { ticket, choice: 'merge' });
+}
+
+const setListRemoved = (reader, id, removed, stamp) =>
+  reader.sendRequest('POST', '/v1/sync', {
+    changes: { lists: [{ id, removed, stamps: { removed: stamp } }] },
+  });
+
+async function setSeriesHidden(seriesId, isHidden) {
+  const submitForm = await moderator.openSeriesForm(seriesId);
+  await submitForm({ hidden: String(isHidden) });
+}
+
 async function createDataBeforeBackup() {
   moderator = await signInModerator(stack);
   accounts.kept = await createAccount();
@@ -63,6 +82,25 @@ async function createDataBeforeBackup() {
   const unchangedReader = await createReader(stack);
   slugs.kept = await shareNewList(unchangedReader, 'list');
   recoveryCodes.kept = await createRecoveryCode(unchangedReader);
+
+  accounts.mergedWithBanned = await createReader(stack);
+  slugs.mergedWithBanned = await shareNewList(accounts.mergedWithBanned, 'list');
+
+  accounts.withPrivateLists = await createReader(stack);
+  await setListRemoved(accounts.withPrivateLists, 'deleted', false, 1);
+  await setListRemoved(accounts.withPrivateLists, 'undeleted', true, 1);
+  await setListRemoved(accounts.withPrivateLists, 'undeleted', false, 2);
+
+  for (const name of ['refunded', 'refundReversed']) {
+    accounts[name] = await createBuyer(stack);
+    await sendNotification(stack, 'SUBSCRIBED', accounts[name].transaction);
+  }
+
+  for (const title of ['hidden', 'shownAgain']) {
+    seriesIds[title] = (await insertSeries(stack, [{ title }]))[0].id;
+  }
+  await setSeriesHidden(seriesIds.shownAgain, true);
+  await setSeriesHidden(seriesIds.shownAgain, false);
 }
 
 async function changeDataAfterBackup() {
@@ -72,11 +110,20 @@ async function changeDataAfterBackup() {
   await accounts.deleted.sendRequest('DELETE', '/v1/account');
   await accounts.newAndDeleted.sendRequest('DELETE', '/v1/account');
   await accounts.kept.sendRequest('DELETE', '/v1/lists/unshared/share');
-  await accounts.kept.sendRequest('POST', '/v1/sync', {
-    changes: { lists: [{ id: 'removed', removed: true, stamps: { removed: 2 } }] },
-  });
+  await setListRemoved(accounts.kept, 'removed', true, 2);
+  await setListRemoved(accounts.withPrivateLists, 'deleted', true, 2);
   await moderator.submitForm(`/admin/lists/${slugs.takenDown}/take-down`);
   await createRecoveryCode(accounts.kept);
+  await setSeriesHidden(seriesIds.hidden, true);
+
+  const bannedReader = await createReader(stack);
+  await moderator.submitForm(`/admin/lists/${await shareNewList(bannedReader, 'spam')}/ban-owner`);
+  await signInReader(bannedReader, accounts.mergedWithBanned);
+
+  for (const { transaction } of [accounts.refunded, accounts.refundReversed]) {
+    await sendNotification(stack, 'REFUND', { ...transaction, revocationDate: Date.now() });
+  }
+  await sendNotification(stack, 'REFUND_REVERSED', accounts.refundReversed.transaction);
 }
 
 // The procedure of docs/operating.md.
@@ -141,8 +188,36 @@ test.each([
   ['removed', 404],
   ['takenDown', 404],
   ['ofDeletedAccount', 404],
+  ['mergedWithBanned', 404],
 ])('the page of the list "%s" answers %i', async (name, expectedStatusCode) => {
   expect((await currentServer.app.inject(`/l/${slugs[name]}`)).statusCode).toBe(expectedStatusCode);
+});
+
+test('a new phone receives only the lists that are not deleted', async () => {
+  const phone = await openPhone(accounts.withPrivateLists.secret);
+
+  await phone.sync.syncNow();
+
+  expect(listActiveLists(phone.library.getState())).toMatchObject([{ id: 'undeleted' }]);
+});
+
+test.each([
+  ['refunded', 'free'],
+  ['refundReversed', 'pro'],
+])('the plan of the %s account is %s', async (name, expectedPlan) => {
+  const phone = await openPhone(accounts[name].secret);
+
+  await phone.sync.syncNow();
+
+  expect(phone.library.getPlan()).toBe(expectedPlan);
+});
+
+test('rankings omit only the series that a moderator left hidden', async () => {
+  const reader = await createReader(currentServer);
+
+  const { results } = (await reader.sendRequest('GET', '/v1/rankings/most-followed')).json();
+
+  expect(results).toMatchObject([{ id: seriesIds.shownAgain }]);
 });
 
 test('a replaced recovery code stays invalid', async () => {

@@ -17,9 +17,12 @@ import { listIdBatches, readLibraryBatch } from './library-batches.ts';
 
 const COPY_PAGE_SIZE = 1_000;
 
-interface AccountMerge {
+export interface MergedUserIds {
   fromUserId: string;
   toUserId: string;
+}
+
+interface AccountMerge extends MergedUserIds {
   choice: LibraryChoice;
   now: number;
 }
@@ -44,7 +47,7 @@ async function storeCorrections(transaction: Database, merge: AccountMerge): Pro
   }
 }
 
-async function copyLibrary(transaction: Database, { fromUserId, toUserId }: AccountMerge) {
+async function copyLibrary(transaction: Database, { fromUserId, toUserId }: MergedUserIds) {
   const { syncVersion } = await transaction
     .selectFrom('users')
     .select('syncVersion')
@@ -57,12 +60,10 @@ async function copyLibrary(transaction: Database, { fromUserId, toUserId }: Acco
   }
 }
 
-/** Moves everything of `fromUserId` to `toUserId`, then deletes it. Both must be locked. */
-export async function mergeAccounts(transaction: Database, journal: Journal, merge: AccountMerge) {
-  const { fromUserId, toUserId } = merge;
-  // Corrections come first, because they compare the libraries as they were before the copy.
-  await storeCorrections(transaction, merge);
-  await copyLibrary(transaction, merge);
+/** Moves everything of `fromUserId` to `toUserId`, then deletes it. Returns the entries to journal. */
+export async function transferAccount(transaction: Database, userIds: MergedUserIds) {
+  const { fromUserId, toUserId } = userIds;
+  await copyLibrary(transaction, userIds);
 
   // An account event locks the identity and then its credentials; this keeps the same order.
   for (const table of ['appleIdentities', 'credentials', 'recoveryCodes'] as const) {
@@ -73,9 +74,33 @@ export async function mergeAccounts(transaction: Database, journal: Journal, mer
       .execute();
   }
   await transferSubscriptions(transaction, fromUserId, toUserId);
-  await transferShares(transaction, fromUserId, toUserId);
+  const sanctions = await transferShares(transaction, fromUserId, toUserId);
   await transferHiatusReports(transaction, fromUserId, toUserId);
   await transferPushDevices(transaction, fromUserId, toUserId);
   await transaction.deleteFrom('users').where('id', '=', fromUserId).execute();
+  return sanctions;
+}
+
+/** Both users must be locked. */
+export async function mergeAccounts(transaction: Database, journal: Journal, merge: AccountMerge) {
+  const { fromUserId, toUserId } = merge;
+  // Corrections come first, because they compare the libraries as they were before the copy.
+  await storeCorrections(transaction, merge);
+  const sanctions = await transferAccount(transaction, merge);
+
+  const credentials = await transaction
+    .selectFrom('credentials')
+    .select('secretHash')
+    .where('userId', '=', toUserId)
+    .where('revokedAt', 'is', null)
+    .execute();
   await revokeSharesOfRemovedLists(transaction, journal, toUserId);
+  await journal.appendWithdrawal({
+    feature: 'accounts',
+    type: 'account_merged',
+    fromUserId,
+    toUserId,
+    secretHashes: credentials.map(({ secretHash }) => secretHash),
+  });
+  for (const sanction of sanctions) await journal.appendWithdrawal(sanction);
 }

@@ -23,6 +23,7 @@ async function replaceRecoveryCode(
 ): Promise<string> {
   const { userId } = session;
   const code = generateRecoveryCode(randomBytes);
+  const newCodeHash = hashRecoveryCode(code);
   await runAccountTransaction(db, { session }, async (transaction) => {
     const replacedCodes = await transaction
       .deleteFrom('recoveryCodes')
@@ -31,13 +32,14 @@ async function replaceRecoveryCode(
       .execute();
     await transaction
       .insertInto('recoveryCodes')
-      .values({ hash: hashRecoveryCode(code), userId, createdAt: new Date(services.getTime()) })
+      .values({ hash: newCodeHash, userId, createdAt: new Date(services.getTime()) })
       .execute();
-    if (replacedCodes.length === 0) return;
     await journal.appendWithdrawal({
       feature: 'accounts',
       type: 'recovery_codes_replaced',
-      codeHashes: replacedCodes.map((replacedCode) => replacedCode.hash),
+      userId,
+      replacedCodeHashes: replacedCodes.map((replacedCode) => replacedCode.hash),
+      newCodeHash,
     });
   });
   return code;

@@ -1,9 +1,17 @@
 import type { Database } from '../database/connection.ts';
+import { lockUser } from '../database/lock-user.ts';
+import { transferAccount, type MergedUserIds } from './merge-accounts.ts';
 
 interface AccountDeletion {
   type: 'account_deleted';
   userId: string;
   /** Includes the secrets of every account that was merged into this one. */
+  secretHashes: string[];
+}
+
+interface AccountMerge extends MergedUserIds {
+  type: 'account_merged';
+  /** The active secrets of both accounts. */
   secretHashes: string[];
 }
 
@@ -16,15 +24,17 @@ interface AppleUnlink {
 
 interface RecoveryCodeReplacement {
   type: 'recovery_codes_replaced';
-  codeHashes: string[];
+  userId: string;
+  replacedCodeHashes: string[];
+  newCodeHash: string;
 }
 
 export type AccountWithdrawal = { feature: 'accounts' } & (
-  AccountDeletion | AppleUnlink | RecoveryCodeReplacement
+  AccountDeletion | AccountMerge | AppleUnlink | RecoveryCodeReplacement
 );
 
 async function replayDeletion(db: Database, { userId, secretHashes }: AccountDeletion) {
-  // In a backup from before a merge, some of the secrets still belong to the absorbed account.
+  // After an earlier restore, a secret can have another user id in this backup.
   const ownerIds = db
     .selectFrom('credentials')
     .select('userId')
@@ -38,6 +48,47 @@ async function replayDeletion(db: Database, { userId, secretHashes }: AccountDel
     .insertInto('credentials')
     .values(secretHashes.map((secretHash) => ({ secretHash })))
     .onConflict((conflict) => conflict.column('secretHash').doNothing())
+    .execute();
+}
+
+/** The rows that record the reader's choice of library come back from the devices. */
+async function replayMerge(db: Database, merge: AccountMerge, at: Date) {
+  const { fromUserId, toUserId, secretHashes } = merge;
+  const hasAbsorbedUser = await lockUser(db, fromUserId);
+  const credentials = await db
+    .selectFrom('credentials')
+    .where('secretHash', 'in', secretHashes)
+    .execute();
+  const isInBackup = !hasAbsorbedUser && credentials.length === secretHashes.length;
+  if (isInBackup) return;
+
+  await db
+    .insertInto('users')
+    .values({ id: toUserId, createdAt: at })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  if (hasAbsorbedUser) await transferAccount(db, merge);
+  // An unknown secret would open a new account, whose copy of the library no deletion reaches.
+  await db
+    .insertInto('credentials')
+    .values(secretHashes.map((secretHash) => ({ secretHash, userId: toUserId })))
+    .onConflict((conflict) => conflict.column('secretHash').doNothing())
+    .execute();
+}
+
+async function replayCodeReplacement(db: Database, replacement: RecoveryCodeReplacement, at: Date) {
+  const { userId, replacedCodeHashes, newCodeHash } = replacement;
+  await db
+    .deleteFrom('recoveryCodes')
+    .where((eb) => eb('hash', '=', eb.fn.any(eb.val(replacedCodeHashes))))
+    .execute();
+  // A code that remains is the new one or a later one.
+  const codes = await db.selectFrom('recoveryCodes').where('userId', '=', userId).execute();
+  if (codes.length > 0 || !(await lockUser(db, userId))) return;
+  await db
+    .insertInto('recoveryCodes')
+    .values({ hash: newCodeHash, userId, createdAt: at })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
@@ -65,9 +116,11 @@ export async function replayAccountWithdrawal(
   switch (withdrawal.type) {
     case 'account_deleted':
       return replayDeletion(db, withdrawal);
+    case 'account_merged':
+      return replayMerge(db, withdrawal, at);
     case 'apple_unlinked':
       return replayUnlink(db, withdrawal, at);
     case 'recovery_codes_replaced':
-      await db.deleteFrom('recoveryCodes').where('hash', 'in', withdrawal.codeHashes).execute();
+      return replayCodeReplacement(db, withdrawal, at);
   }
 }

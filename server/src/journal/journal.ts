@@ -1,12 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { appendFile, mkdir } from 'node:fs/promises';
+import { access, appendFile, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { AccountWithdrawal } from '../accounts/withdrawals.ts';
+import type { SeriesWithdrawal } from '../admin/series/withdrawals.ts';
 import type { ModeratorWithdrawal } from '../admin/withdrawals.ts';
 import type { ListWithdrawal } from '../lists/withdrawals.ts';
+import { ConfigError } from '../settings-support.ts';
+import type { SubscriptionWithdrawal } from '../subscriptions/withdrawals.ts';
+import type { SyncWithdrawal } from '../sync/withdrawals.ts';
 
-/** Something that a database restore must not bring back. It holds ids and hashes only. */
-export type Withdrawal = AccountWithdrawal | ListWithdrawal | ModeratorWithdrawal;
+/** Something that a database restore must not bring back. It holds no text and no secret. */
+export type Withdrawal =
+  | AccountWithdrawal
+  | ListWithdrawal
+  | ModeratorWithdrawal
+  | SeriesWithdrawal
+  | SubscriptionWithdrawal
+  | SyncWithdrawal;
 
 export interface Journal {
   /** Resolves once the entry is on disk. Call it as the last step of the transaction. */
@@ -14,7 +24,12 @@ export interface Journal {
 }
 
 export async function openJournal(directory: string, getTime: () => number): Promise<Journal> {
-  await mkdir(directory, { recursive: true });
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch {
+    throw new ConfigError(['JOURNAL_DIRECTORY: Expected a writable directory']);
+  }
   // One file per process, because appends are not atomic on a network file system.
   const filePath = path.join(directory, `${getTime()}-${randomUUID()}.jsonl`);
   return {

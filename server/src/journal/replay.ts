@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { replayAccountWithdrawal } from '../accounts/withdrawals.ts';
+import { replaySeriesWithdrawal } from '../admin/series/withdrawals.ts';
 import { replayModeratorWithdrawal } from '../admin/withdrawals.ts';
 import type { Database } from '../database/connection.ts';
 import { replayListWithdrawal } from '../lists/withdrawals.ts';
+import { replaySubscriptionWithdrawal } from '../subscriptions/withdrawals.ts';
+import { replaySyncWithdrawal } from '../sync/withdrawals.ts';
 import type { Withdrawal } from './journal.ts';
 
 interface JournalEntry {
@@ -38,13 +41,21 @@ function replayEntry(db: Database, { at, withdrawal }: JournalEntry): Promise<vo
       return replayListWithdrawal(db, withdrawal);
     case 'admin':
       return replayModeratorWithdrawal(db, withdrawal);
+    case 'series':
+      return replaySeriesWithdrawal(db, withdrawal);
+    case 'subscriptions':
+      return replaySubscriptionWithdrawal(db, withdrawal);
+    case 'sync':
+      return replaySyncWithdrawal(db, withdrawal);
   }
 }
 
 /** Prepares a restored database: replays the journal, then starts a new epoch. Idempotent. */
 export async function completeRestore(db: Database, journalDirectory: string) {
   const { entries, truncatedLines } = await readJournal(journalDirectory);
-  for (const entry of entries) await replayEntry(db, entry);
+  for (const entry of entries) {
+    await db.transaction().execute((transaction) => replayEntry(transaction, entry));
+  }
   // These have been signed out of, or sent, since the backup.
   await db.deleteFrom('moderatorSessions').execute();
   await db.deleteFrom('pushMessages').execute();

@@ -62,8 +62,7 @@ async function lockSharedList(transaction: Database, slug: string) {
 export async function takeDownList(transaction: Database, journal: Journal, slug: string) {
   const key = await lockSharedList(transaction, slug);
   if (!key) return false;
-  const slugHashes = await applyTakedown(transaction, key);
-  await journal.appendWithdrawal({ feature: 'lists', type: 'list_taken_down', ...key, slugHashes });
+  await journal.appendWithdrawal(await applyTakedown(transaction, key));
   return true;
 }
 
@@ -71,9 +70,7 @@ export async function takeDownList(transaction: Database, journal: Journal, slug
 export async function banListOwner(transaction: Database, journal: Journal, slug: string) {
   const key = await lockSharedList(transaction, slug);
   if (!key) return false;
-  const { userId } = key;
-  const slugHashes = await applySharingBan(transaction, userId);
-  await journal.appendWithdrawal({ feature: 'lists', type: 'owner_banned', userId, slugHashes });
+  await journal.appendWithdrawal(await applySharingBan(transaction, key.userId));
   return true;
 }
 

@@ -1,6 +1,7 @@
 import type { Database } from '../database/connection.ts';
 import { deleteShares } from './shares.ts';
 import type { ListKey } from './tables.ts';
+import type { ListWithdrawal } from './withdrawals.ts';
 
 export async function deleteReports(db: Database, filter: ListKey | { userId: string }) {
   const { numDeletedRows } = await db
@@ -10,26 +11,28 @@ export async function deleteReports(db: Database, filter: ListKey | { userId: st
   return Number(numDeletedRows);
 }
 
-/** Unshares the list and prevents sharing it again. Returns the hashes of the revoked slugs. */
-export async function applyTakedown(db: Database, key: ListKey): Promise<string[]> {
+/** Unshares the list and prevents sharing it again. Returns the entry to journal. */
+export async function applyTakedown(db: Database, key: ListKey): Promise<ListWithdrawal> {
   await db
     .insertInto('listTakedowns')
     .values(key)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await deleteReports(db, key);
-  return deleteShares(db, key);
+  const slugHashes = await deleteShares(db, key);
+  return { feature: 'lists', type: 'list_taken_down', ...key, slugHashes };
 }
 
-/** Unshares all lists of the user and prevents sharing. Returns the hashes of the revoked slugs. */
-export async function applySharingBan(db: Database, userId: string): Promise<string[]> {
+/** Unshares all lists of the user and prevents sharing. Returns the entry to journal. */
+export async function applySharingBan(db: Database, userId: string): Promise<ListWithdrawal> {
   await db
     .insertInto('sharingBans')
     .values({ userId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await deleteReports(db, { userId });
-  return deleteShares(db, { userId });
+  const slugHashes = await deleteShares(db, { userId });
+  return { feature: 'lists', type: 'owner_banned', userId, slugHashes };
 }
 
 export async function readSanctions(db: Database, userId: string) {

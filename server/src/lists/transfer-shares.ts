@@ -1,12 +1,16 @@
 import type { Database } from '../database/connection.ts';
 import { applySharingBan, applyTakedown, readSanctions } from './sanctions.ts';
+import type { ListWithdrawal } from './withdrawals.ts';
 
-/** Moves links and reports to `toUserId`. The sanctions of either account apply to the result. */
+/**
+ * Moves links and reports to `toUserId`, and applies the sanctions of either account to the result.
+ * Returns the entries to journal.
+ */
 export async function transferShares(
   transaction: Database,
   fromUserId: string,
   toUserId: string,
-): Promise<void> {
+): Promise<ListWithdrawal[]> {
   for (const table of ['listShares', 'listReports'] as const) {
     await transaction
       .updateTable(table)
@@ -14,11 +18,13 @@ export async function transferShares(
       .where('userId', '=', fromUserId)
       .execute();
   }
-  for (const userId of [fromUserId, toUserId]) {
+  const withdrawals: ListWithdrawal[] = [];
+  for (const userId of [toUserId, fromUserId]) {
     const { isBanned, takenDownListIds } = await readSanctions(transaction, userId);
-    if (isBanned) await applySharingBan(transaction, toUserId);
+    if (isBanned) withdrawals.push(await applySharingBan(transaction, toUserId));
     for (const listId of takenDownListIds) {
-      await applyTakedown(transaction, { userId: toUserId, listId });
+      withdrawals.push(await applyTakedown(transaction, { userId: toUserId, listId }));
     }
   }
+  return withdrawals;
 }

@@ -3,18 +3,26 @@ import { z } from 'zod';
 import type { FeaturePlugin } from '../context.ts';
 import { HttpError } from '../http/errors.ts';
 import { readSubscription } from './entitlement.ts';
-import { extractSignedFacts } from './signed-facts.ts';
-import { storeSignedFacts } from './store-facts.ts';
+import { extractSignedFacts, type SignedFacts } from './signed-facts.ts';
+import { storeSignedFacts, type OwnerClaim } from './store-facts.ts';
 import { STORE_ENVIRONMENTS } from './tables.ts';
+import { journalRefundChange } from './withdrawals.ts';
 
 export const subscriptionsPlugin: FeaturePlugin = async (app, { context }) => {
-  const { db, log } = context;
+  const { db, journal, log } = context;
   const { loadAppStoreVerifier } = context.services;
   if (!loadAppStoreVerifier) log.warn('Purchases are off: no APP_STORE_ setting is present');
 
   function requireVerifier() {
     if (loadAppStoreVerifier) return loadAppStoreVerifier();
     throw new HttpError(409, 'purchases_disabled', 'This server has no App Store settings');
+  }
+
+  function commitFacts(facts: SignedFacts, claim: OwnerClaim): Promise<void> {
+    return db.transaction().execute(async (transaction) => {
+      const { hasRefundChanged } = await storeSignedFacts(transaction, facts, claim);
+      if (hasRefundChanged) await journalRefundChange(journal, facts);
+    });
   }
 
   // A wrong bundle id or app id shows only as refused payloads, so the operator must see them.
@@ -60,7 +68,7 @@ export const subscriptionsPlugin: FeaturePlugin = async (app, { context }) => {
       // Renewals reach every device of the Apple Account, and must not undo a Restore.
       const isOwnPurchase = facts.buyerId === userId && !facts.isRenewal;
       const replacesOwner = body.isUserInitiated || isOwnPurchase;
-      await storeSignedFacts(db, facts, { userId, replacesOwner });
+      await commitFacts(facts, { userId, replacesOwner });
       return reply.code(204).send();
     },
   );
@@ -81,7 +89,7 @@ export const subscriptionsPlugin: FeaturePlugin = async (app, { context }) => {
         const payloads = await verifier.verifyNotification(environment, signedPayload);
         const facts = extractSignedFacts(payloads);
         if (facts) {
-          await storeSignedFacts(db, facts, { userId: facts.buyerId, replacesOwner: false });
+          await commitFacts(facts, { userId: facts.buyerId, replacesOwner: false });
         }
         return reply.code(204).send();
       },

@@ -1,5 +1,6 @@
 import { BILLING_PERIODS, PRO_PRODUCT_IDS } from '@tracker/core/api/subscriptions';
 import { z } from 'zod';
+import type { StoreEnvironment, SubscriptionTables } from './tables.ts';
 import type { VerifiedPayloads } from './verifier.ts';
 
 const dateSchema = z.number().transform((time) => new Date(time));
@@ -31,7 +32,12 @@ const renewalInfoSchema = z
     renewalSignedAt: renewalInfo.signedDate,
   }));
 
-export type SignedFacts = NonNullable<ReturnType<typeof extractSignedFacts>>;
+export interface SignedFacts {
+  environment: StoreEnvironment;
+  originalTransactionId: string;
+  transaction: Omit<SubscriptionTables['subscriptionTransactions'], 'subscriptionId'>;
+  renewal?: z.infer<typeof renewalInfoSchema>;
+}
 
 /** Returns null unless `payloads` holds a transaction of a Pro subscription. */
 export function extractSignedFacts(payloads: VerifiedPayloads) {

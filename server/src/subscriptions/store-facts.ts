@@ -3,7 +3,7 @@ import type { Database } from '../database/connection.ts';
 import { refreshProExpiry } from './entitlement.ts';
 import type { SignedFacts } from './signed-facts.ts';
 
-interface OwnerClaim {
+export interface OwnerClaim {
   userId: string | undefined;
   /** Otherwise the claim applies only to a subscription without an owner. */
   replacesOwner: boolean;
@@ -43,9 +43,15 @@ function upsertSubscription(db: Database, { environment, originalTransactionId }
     .executeTakeFirstOrThrow();
 }
 
-/** The latest signature wins, so repeated and reordered deliveries give the same rows. */
-async function writeNewerFacts(db: Database, subscriptionId: number, facts: SignedFacts) {
-  await db
+/** Returns whether it stored a refund or its reversal. */
+async function writeNewerTransaction(db: Database, subscriptionId: number, facts: SignedFacts) {
+  const previous = await db
+    .selectFrom('subscriptionTransactions')
+    .select('isRevoked')
+    .where('subscriptionId', '=', subscriptionId)
+    .where('transactionId', '=', facts.transaction.transactionId)
+    .executeTakeFirst();
+  const written = await db
     .insertInto('subscriptionTransactions')
     .values({ subscriptionId, ...facts.transaction })
     .onConflict((conflict) =>
@@ -54,7 +60,12 @@ async function writeNewerFacts(db: Database, subscriptionId: number, facts: Sign
         .doUpdateSet(facts.transaction)
         .where('subscriptionTransactions.signedAt', '<', facts.transaction.signedAt),
     )
-    .execute();
+    .returning('isRevoked')
+    .executeTakeFirst();
+  return written !== undefined && written.isRevoked !== (previous?.isRevoked ?? false);
+}
+
+async function writeNewerRenewal(db: Database, subscriptionId: number, facts: SignedFacts) {
   if (!facts.renewal) return;
   await db
     .updateTable('subscriptions')
@@ -64,22 +75,29 @@ async function writeNewerFacts(db: Database, subscriptionId: number, facts: Sign
     .execute();
 }
 
-/** Stores `facts`, applies `claim`, and updates the plan of the previous and the new owner. */
-export function storeSignedFacts(db: Database, facts: SignedFacts, claim: OwnerClaim) {
-  return db.transaction().execute(async (transaction) => {
-    const existingUserIds = await lockAffectedUsers(transaction, facts, claim);
-    const claimantId = existingUserIds.find((id) => id === claim.userId);
-    const { id, userId: previousOwnerId } = await upsertSubscription(transaction, facts);
-    await writeNewerFacts(transaction, id, facts);
+/**
+ * Stores `facts`, applies `claim`, and updates the plan of the previous and the new owner.
+ * The latest signature wins, so repeated and reordered deliveries give the same rows.
+ */
+export async function storeSignedFacts(
+  transaction: Database,
+  facts: SignedFacts,
+  claim: OwnerClaim,
+) {
+  const existingUserIds = await lockAffectedUsers(transaction, facts, claim);
+  const claimantId = existingUserIds.find((id) => id === claim.userId);
+  const { id, userId: previousOwnerId } = await upsertSubscription(transaction, facts);
+  const hasRefundChanged = await writeNewerTransaction(transaction, id, facts);
+  await writeNewerRenewal(transaction, id, facts);
 
-    if (claimantId && claimantId !== previousOwnerId && (claim.replacesOwner || !previousOwnerId)) {
-      await transaction
-        .updateTable('subscriptions')
-        .set({ userId: claimantId })
-        .where('id', '=', id)
-        .execute();
-      await refreshProExpiry(transaction, claimantId);
-    }
-    if (previousOwnerId) await refreshProExpiry(transaction, previousOwnerId);
-  });
+  if (claimantId && claimantId !== previousOwnerId && (claim.replacesOwner || !previousOwnerId)) {
+    await transaction
+      .updateTable('subscriptions')
+      .set({ userId: claimantId })
+      .where('id', '=', id)
+      .execute();
+    await refreshProExpiry(transaction, claimantId);
+  }
+  if (previousOwnerId) await refreshProExpiry(transaction, previousOwnerId);
+  return { hasRefundChanged };
 }

@@ -48,9 +48,8 @@ export async function storeChanges(
   writer: Writer,
   incoming: ChangeSet,
 ): Promise<StoreResult> {
-  const { userId } = writer;
-  await lockUser(transaction, userId);
+  await lockUser(transaction, writer.userId);
   const result = await tryStoreChanges(createTransactionRunner(transaction), writer, incoming);
-  if (!result) throw new Error(`sync_version of user ${userId} changed under a row lock`);
+  if (!result) throw new Error('users.sync_version changed under a row lock');
   return result;
 }

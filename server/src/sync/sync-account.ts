@@ -9,6 +9,7 @@ import type { SyncAccount } from './read-stored-rows.ts';
 import { createPoolRunner } from './statement.ts';
 import { storeChanges, tryStoreChanges, type StoreResult } from './store-changes.ts';
 import { validateRows } from './validate-rows.ts';
+import { journalRemovedLists } from './withdrawals.ts';
 
 /** Versions per page. Each row has its own version, so this also bounds the rows of a page. */
 const PAGE_SIZE = 2_500;
@@ -27,7 +28,10 @@ async function pushChanges(
   }
   return db.transaction().execute(async (transaction) => {
     const result = await storeChanges(transaction, session, incoming);
-    if (removesList) await revokeSharesOfRemovedLists(transaction, journal, session.userId);
+    if (removesList) {
+      await revokeSharesOfRemovedLists(transaction, journal, session.userId);
+      await journalRemovedLists(journal, session.userId, result.merged.changes.lists ?? []);
+    }
     return result;
   });
 }

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connection.ts';
 import { closePendingReports } from '../../hiatus/reports.ts';
+import type { Journal } from '../../journal/journal.ts';
 import { appendLogEntry, type Actor } from '../log/moderation-log.ts';
 import { computeRevision, listFieldChanges, type EditableFields } from './series-form.ts';
 
@@ -12,6 +13,7 @@ interface SeriesEdit {
 /** Returns false, with nothing changed, unless the series is still at `revision`. Sends no push. */
 export async function editSeries(
   transaction: Database,
+  journal: Journal,
   actor: Actor,
   { seriesId, revision, fields }: SeriesEdit,
 ): Promise<boolean> {
@@ -37,5 +39,8 @@ export async function editSeries(
     await closePendingReports(transaction, { seriesId }, state, actor.now);
   }
   await appendLogEntry(transaction, actor, { action: 'series_edited', seriesId, changes });
+  if (fields.hidden && !previous.hidden) {
+    await journal.appendWithdrawal({ feature: 'series', seriesId, hiddenAt: actor.now.getTime() });
+  }
   return true;
 }

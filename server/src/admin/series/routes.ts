@@ -82,7 +82,7 @@ export const seriesRoutes: FeaturePlugin = async (app, { context }) => {
         return sendEditPage(reply.code(400), seriesId, { form, revision, errors });
       }
       const isSaved = await runModeration(context, moderator, (transaction, actor) =>
-        editSeries(transaction, actor, { seriesId, revision, fields }),
+        editSeries(transaction, context.journal, actor, { seriesId, revision, fields }),
       );
       if (!isSaved) return sendEditPage(reply.code(409), seriesId, { form, hasConflict: true });
 
