@@ -1,7 +1,9 @@
 import { MAX_URL_LENGTH } from './limits.ts';
 import { createTextSchema, sanitizeText } from './text.ts';
 
-const HTTP_URL = /^https?:\/\/[^\s/?#]\S*$/i;
+// Expo's URL skips IDNA and accepts hosts that the server refuses, so outside ASCII the authority
+// may hold only letters, digits and marks.
+const HTTP_URL = /^https?:\/\/(?:(?![/?#])[!-~\p{L}\p{N}\p{M}])+(?:[/?#]\S*)?$/iu;
 const BARE_DOMAIN = /^[\w-]+(\.[\w-]+)+(:\d+)?([/?#]|$)/;
 
 export const httpUrlSchema = createTextSchema(MAX_URL_LENGTH)

@@ -6,6 +6,7 @@ import { http, HttpResponse } from 'msw';
 import { buildMalXml, buildMihonBackup } from '../import/sample-files.ts';
 import { buildSeries } from '../support/build-series.ts';
 import { SERVER_URL } from './support/api.ts';
+import { pressButton } from './support/press-button.ts';
 import { renderApp } from './support/render-app.tsx';
 
 const mockFiles = new Map();
@@ -49,10 +50,6 @@ function mockPickedFile(content) {
     canceled: false,
     assets: [{ uri: COPY_URI, name: 'list' }],
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([

@@ -18,3 +18,19 @@ test('uses the language of the profile', async () => {
 test('treats zero as singular in French without the built-in Intl.PluralRules', () => {
   expect(createI18n('fr').t('common.chapterCount', { count: 0 })).toBe('0 chapitre');
 });
+
+test.each([
+  ['series/..%2Faccount', 'button', 'Back'],
+  ['series/custom-unknown?showNote=a&showNote=b', 'button', 'Back'],
+  ['series/1?seriesId=2&seriesId=3', 'button', 'Back'],
+  ['series/1?seriesId', 'button', 'Back'],
+  ['list/__proto__', 'button', 'Back'],
+  ['pro/constructor', 'button', 'Cancel'],
+  ['series/%E0%A4%A', 'tab', 'Continue'],
+  ['series', 'tab', 'Continue'],
+  ['?screen=Unknown&state=1', 'tab', 'Continue'],
+])('the malformed link %s opens a usable screen', async (path, role, name) => {
+  await renderApp({ path });
+
+  expect(screen.getByRole(role, { name })).toBeOnTheScreen();
+});

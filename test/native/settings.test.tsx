@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { expoAppleSignIn } from '@tracker/app/src/platform/expo-apple-sign-in';
 import { http, HttpResponse } from 'msw';
 import { SERVER_URL } from './support/api.ts';
+import { pressButton } from './support/press-button.ts';
 import { buildSeries, renderApp } from './support/render-app.tsx';
 
 function renderSettings({ status, handlers = [], ...options } = {}) {
@@ -14,10 +15,6 @@ function renderSettings({ status, handlers = [], ...options } = {}) {
     }),
   );
   return renderApp({ path: 'settings', handlers: [statusHandler, ...handlers], ...options });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('says so on a device without Sign in with Apple', async () => {

@@ -1,6 +1,5 @@
 import { getRandomBytes, randomUUID } from 'expo-crypto';
-import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { subscribeToForeground, subscribeToReconnect } from './device-events.ts';
 import type { DeviceServices } from './device-services.ts';
 import { keychain } from './keychain';
 import { openDatabase } from './open-database';
@@ -12,16 +11,6 @@ export const device: DeviceServices = {
   getTime: () => Date.now(),
   createId: randomUUID,
   getRandomBytes,
-  subscribeToForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') listener();
-    });
-    return () => subscription.remove();
-  },
-  subscribeToReconnect(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) listener();
-    });
-    return () => subscription.remove();
-  },
+  subscribeToForeground,
+  subscribeToReconnect,
 };

@@ -1,7 +1,8 @@
 import { getSizedCoverUrl, type CoverSize } from '@tracker/core/catalogue/cover-sizes';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { subscribeToForeground, subscribeToReconnect } from '../platform/device-events.ts';
 import { CoverPlaceholder } from './CoverPlaceholder.tsx';
 import { createStyles } from './create-styles.ts';
 import { RADIUS } from './theme.ts';
@@ -24,10 +25,26 @@ interface CoverProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A tab stays mounted for days, so the list is cleared whenever the network may have returned. */
+function useFailedUrls() {
+  const [failedUrls, setFailedUrls] = useState<string[]>([]);
+  const hasFailed = failedUrls.length > 0;
+  useEffect(() => {
+    if (!hasFailed) return;
+    const unsubscribeFromForeground = subscribeToForeground(() => setFailedUrls([]));
+    const unsubscribeFromReconnect = subscribeToReconnect(() => setFailedUrls([]));
+    return () => {
+      unsubscribeFromForeground();
+      unsubscribeFromReconnect();
+    };
+  }, [hasFailed]);
+  return [failedUrls, setFailedUrls] as const;
+}
+
 /** Decorative. It falls back from the server's copy to the source's URL to a placeholder. */
 export function Cover({ series, size = 'medium', width, blurRadius, style }: CoverProps) {
   const styles = useStyles();
-  const [failedUrls, setFailedUrls] = useState<string[]>([]);
+  const [failedUrls, setFailedUrls] = useFailedUrls();
   const candidateUrls = [
     series.coverUrl && getSizedCoverUrl(series.coverUrl, size),
     series.sourceCoverUrl,

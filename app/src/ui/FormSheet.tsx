@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button.tsx';
 import { Sheet } from './Sheet.tsx';
 import { Text } from './Text.tsx';
+import { useAnnouncement } from './use-announcement.ts';
 
 type FormSheetProps = ComponentProps<typeof Sheet> & { hasUnsavedInput: boolean };
 
@@ -10,6 +11,7 @@ type FormSheetProps = ComponentProps<typeof Sheet> & { hasUnsavedInput: boolean 
 export function FormSheet({ hasUnsavedInput, onClose, footer, ...props }: FormSheetProps) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  useAnnouncement(isConfirming ? t('common.discardQuestion') : null);
   const confirmation = (
     <>
       <Text variant="bodyStrong" align="center" role="alert">

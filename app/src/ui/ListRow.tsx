@@ -106,7 +106,8 @@ export function SwitchRow({ value, onValueChange, disabled, ...content }: Switch
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.title}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={content.title}
         value={value}
         onValueChange={onValueChange}
         disabled={disabled}

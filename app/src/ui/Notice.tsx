@@ -7,6 +7,7 @@ import { Icon, type IconComponent } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Text } from './Text.tsx';
 import { RADIUS, SPACING } from './theme.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 interface NoticeProps {
   icon: IconComponent;
@@ -30,6 +31,7 @@ export function Notice({
 }: NoticeProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(tone === 'danger' ? title : null);
   return (
     <View
       role="status"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button.tsx';
-import { Text } from './Text.tsx';
+import { ErrorMessage } from './ErrorMessage.tsx';
 import { SPACING } from './theme.ts';
 
 interface SaveFooterProps {
@@ -16,11 +16,7 @@ export function SaveFooter({ onSave, error, saveLabel, secondaryAction }: SaveFo
   const { t } = useTranslation();
   return (
     <>
-      {error !== null && (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <ErrorMessage message={error} variant="caption" />
       <View style={styles.row}>
         {secondaryAction && (
           <Button {...secondaryAction} variant="secondary" style={styles.button} />

@@ -6,6 +6,7 @@ import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from './create-styles.ts';
 import { Icon } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
+import { MAX_FONT_SCALE } from './Text.tsx';
 import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme.ts';
 
 interface SearchFieldProps {
@@ -30,6 +31,7 @@ export function SearchField({ label, placeholder, style, ...props }: SearchField
         aria-label={label}
         placeholder={placeholder ?? label}
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.body}
         cursorColor={colors.accent}
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,6 +9,7 @@ import { createStyles } from './create-styles.ts';
 import { IconButton } from './IconButton.tsx';
 import { Text } from './Text.tsx';
 import { RADIUS, SPACING, useIsWideLayout } from './theme.ts';
+import { useModalPresentation } from './use-modal-presentation.ts';
 
 const ENTER_ANIMATION = {
   animationName: {
@@ -37,12 +38,17 @@ export function Sheet({ title, onClose, layout = 'padded', footer, children }: S
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const isMotionReduced = useReducedMotion();
+  const { attemptCount, onShow } = useModalPresentation();
+  if (attemptCount === 0) return null;
   return (
     <Modal
+      key={attemptCount}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.root}>

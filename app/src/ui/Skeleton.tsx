@@ -13,7 +13,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.rows}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.rows}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={[styles.row, { opacity: 1 - index / (rowCount + 1) }]}>
           <Skeleton style={styles.cover} />

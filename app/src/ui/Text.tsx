@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, TYPOGRAPHY, useColors, type ColorName } from './theme.ts';
 
-const MAX_FONT_SCALE = { display: 1.4, body: 2 };
+export const MAX_FONT_SCALE = { display: 1.4, body: 2 };
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 
 export interface TextProps extends NativeTextProps {

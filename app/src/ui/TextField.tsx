@@ -2,7 +2,8 @@ import { countCharacters } from '@tracker/core/text';
 import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyles } from './create-styles.ts';
-import { Text } from './Text.tsx';
+import { ErrorMessage } from './ErrorMessage.tsx';
+import { MAX_FONT_SCALE, Text } from './Text.tsx';
 import { FONTS, RADIUS, SPACING, useColors } from './theme.ts';
 
 interface TextFieldProps extends TextInputProps {
@@ -44,6 +45,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.body}
         cursorColor={colors.accent}
         onFocus={(event) => {
           setIsFocused(true);
@@ -62,11 +64,7 @@ export function TextField({
         ]}
         {...props}
       />
-      {error ? (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorMessage message={error} variant="caption" />
       {!error && hint ? (
         <Text variant="caption" color="textMuted">
           {hint}

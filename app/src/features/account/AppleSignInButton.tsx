@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
 import { Button } from '../../ui/Button.tsx';
-import { ErrorMessage } from './ErrorMessage.tsx';
+import { ErrorMessage } from '../../ui/ErrorMessage.tsx';
 import { signInWithApple, type SignInResult } from './sign-in.ts';
 import { useAccountTask } from './use-account-task.ts';
 
@@ -15,7 +15,12 @@ export function AppleSignInButton({ onResult }: { onResult: (result: SignInResul
   return (
     <>
       {isRunning ? (
-        <Button label={t('account.signingIn')} variant="secondary" isLoading onPress={startSignIn} />
+        <Button
+          label={t('account.signingIn')}
+          variant="secondary"
+          isLoading
+          onPress={startSignIn}
+        />
       ) : (
         <appleSignIn.Button label={t('account.apple.button')} onPress={startSignIn} />
       )}

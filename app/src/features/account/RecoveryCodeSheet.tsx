@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
 import { Button } from '../../ui/Button.tsx';
+import { ErrorMessage } from '../../ui/ErrorMessage.tsx';
 import { createStyles } from '../../ui/create-styles.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { FONTS, RADIUS, SPACING } from '../../ui/theme.ts';
 import { createRecoveryCode } from './account-requests.ts';
-import { ErrorMessage } from './ErrorMessage.tsx';
 import { TaskSheet } from './TaskSheet.tsx';
 import { useAccountTask } from './use-account-task.ts';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { Button } from '../../ui/Button.tsx';
+import { ErrorMessage } from '../../ui/ErrorMessage.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { ErrorMessage } from './ErrorMessage.tsx';
 
 interface TaskSheetProps extends Omit<ComponentProps<typeof Sheet>, 'footer'> {
   task: { isRunning: boolean; errorMessage: string | null };

@@ -18,7 +18,7 @@ function Offers() {
   if (status.state === 'ready') return <OfferPicker offers={status.offers} />;
   if (status.state === 'loading') {
     return (
-      <View role="progressbar" aria-label={t('common.loading')} style={styles.skeletons}>
+      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeletons}>
         <Skeleton style={styles.skeleton} />
         <Skeleton style={styles.skeleton} />
       </View>
