@@ -1,11 +1,8 @@
 import { FREE_PLAN_LIMITS } from '@tracker/core/limits';
 import type { FeaturePlugin } from '../context.ts';
-import { registerAsset } from '../pages/assets.ts';
 import { sendPublicPage } from '../pages/public-page.ts';
 
 export const legalPlugin: FeaturePlugin = async (app, { context: { config } }) => {
-  registerAsset(app, 'public-layout.css', new URL('../pages/public-layout.css', import.meta.url));
-
   for (const documentName of ['terms', 'privacy']) {
     app.get(
       `/${documentName}`,

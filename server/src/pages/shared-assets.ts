@@ -8,10 +8,11 @@ const FONT_MODULES = {
   'body.woff2': '@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2',
 };
 
-/** The stylesheet, icon and fonts that every server-rendered page shares. */
+/** The stylesheets, icon and fonts that the server-rendered pages share. */
 export function registerPageAssets(app: FastifyInstance): void {
-  registerAsset(app, 'base.css', new URL('base.css', import.meta.url));
-  registerAsset(app, 'icon.svg', new URL('icon.svg', import.meta.url));
+  for (const name of ['base.css', 'public-layout.css', 'icon.svg']) {
+    registerAsset(app, name, new URL(name, import.meta.url));
+  }
   const require = createRequire(import.meta.url);
   for (const [name, specifier] of Object.entries(FONT_MODULES)) {
     registerAsset(app, name, pathToFileURL(require.resolve(specifier)));
