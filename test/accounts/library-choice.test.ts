@@ -9,6 +9,7 @@ import { removeEntry, updateEntry } from '@tracker/core/library/actions/entries'
 import { updateProfile } from '@tracker/core/library/actions/profile';
 import { getProfile } from '@tracker/core/library/selectors';
 import { ACCOUNT_ROW_LIMITS } from '@tracker/core/limits';
+import { lockUser } from '@tracker/server/database/lock-user';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { addEntries, openTestPhone } from '../support/phone.ts';
 import { startTestStack } from '../support/stack.ts';
@@ -70,6 +71,13 @@ async function signInAndSync(phones, choice) {
   const { pending } = await startSignIn(phones);
   await completeSignIn(phones.thisPhone, pending.ticket, choice);
   await syncPhones(Object.values(phones));
+}
+
+async function countLockWaits() {
+  const { rowCount } = await stack.context.pool.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount;
 }
 
 test('two libraries are shown with their counts, and nothing changes yet', async () => {
@@ -251,6 +259,22 @@ describe.each([
     await expect(submitChoice()).rejects.toThrow('received no response');
 
     await submitChoice();
+
+    expect(describeLibrary(phones.thisPhone)).toEqual(expected);
+  });
+
+  test('can be retried while the first request is still running', async () => {
+    const phones = await openBothPhones();
+    const expected = describeLibrary(phones[keptPhone]);
+    const { pending } = await startSignIn(phones);
+    const submitChoice = () => completeSignIn(phones.thisPhone, pending.ticket, choice);
+    const blocker = await stack.db.startTransaction().execute();
+    await lockUser(blocker, getUserId(phones.thatPhone));
+
+    const attempts = Promise.all([submitChoice(), submitChoice()]);
+    await expect.poll(countLockWaits).toBe(2);
+    await blocker.commit().execute();
+    await attempts;
 
     expect(describeLibrary(phones.thisPhone)).toEqual(expected);
   });

@@ -3,6 +3,8 @@ import pg from 'pg';
 import type { Tables } from './tables.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A device retries after 15 seconds. During a long merge its abandoned requests would fill the pool.
+const LOCK_TIMEOUT_MS = 15_000;
 
 /** The database or a transaction on it. Identifiers are camelCase here and snake_case in SQL. */
 export type Database = Kysely<Tables>;
@@ -18,6 +20,7 @@ export function connectDatabase(
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
   });
   // Without listeners a dropped connection, idle or checked out, terminates the process.
   pool.on('error', onConnectionError);

@@ -1,6 +1,6 @@
 import type { ErrorResponse } from '@tracker/core/api/error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseUnavailable } from '../database/errors.ts';
+import { isDatabaseUnavailable, isTransactionConflict } from '../database/errors.ts';
 
 const MAX_MESSAGE_LENGTH = 1_000;
 
@@ -23,6 +23,13 @@ export function classifyError(error: unknown, request: FastifyRequest): HttpErro
     return new HttpError(statusCode, 'invalid_request', message.slice(0, MAX_MESSAGE_LENGTH));
   }
   request.log.error({ err: error }, 'Request failed');
+  if (isTransactionConflict(error)) {
+    return new HttpError(
+      503,
+      'unavailable',
+      'A concurrent request uses the same rows; retry later',
+    );
+  }
   return isDatabaseUnavailable(error)
     ? new HttpError(503, 'unavailable', 'The database is unavailable; retry later')
     : new HttpError(500, 'internal_error', 'Internal server error');

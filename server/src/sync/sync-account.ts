@@ -11,7 +11,7 @@ import { storeChanges, tryStoreChanges, type StoreResult } from './store-changes
 import { validateRows } from './validate-rows.ts';
 import { journalRemovedLists } from './withdrawals.ts';
 
-/** Versions per page. Each row has its own version, so this also bounds the rows of a page. */
+/** Versions per page. This bounds both the rows and the bytes of a page. */
 const PAGE_SIZE = 2_500;
 
 type SyncContext = Pick<ServerContext, 'db' | 'pool' | 'journal'>;

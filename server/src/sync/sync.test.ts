@@ -124,6 +124,19 @@ test('pages deliver every row exactly once', async () => {
   expect(ids).toEqual(buildEntries(1, 3000).map(({ id }) => id));
 });
 
+test('large rows are spread over pages of bounded size', async () => {
+  const seriesOrder = Array.from({ length: 500 }, (_, index) => `custom-${index}`.padEnd(70, 'x'));
+  for (let index = 0; index < 60; index++) {
+    await sendSync({ changes: { lists: [buildRecord(`list-${index}`, { seriesOrder })] } });
+  }
+
+  const firstPage = await sendSync({});
+  const secondPage = await sendSync({ cursor: firstPage.cursor });
+
+  expect(JSON.stringify(firstPage).length).toBeLessThan(1_500_000);
+  expect([...firstPage.changes.lists, ...secondPage.changes.lists]).toHaveLength(60);
+});
+
 test('a request over the row limit is refused with the limit', async () => {
   const { error } = await sendSync({ changes: { entries: buildEntries(1, 1001) } });
 

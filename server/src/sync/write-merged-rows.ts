@@ -6,6 +6,8 @@ import { defineStatement, SQL_TYPES, type StatementRunner } from './statement.ts
 
 const VERSION_COLUMN: Column = { field: 'version', name: 'version', type: 'integer' };
 const FIRST_ROWS_PARAMETER = 5;
+/** A page is a range of versions, so a large row takes several to bound the size of a response. */
+const JSON_LENGTH_PER_VERSION = 512;
 
 function buildUpsert(kind: TableKind, index: number): string {
   const table = TABLES[kind];
@@ -51,7 +53,11 @@ export async function writeMergedRows(
   for (const kind of ROW_KINDS) {
     const rows = merged.changes[kind];
     if (!rows) continue;
-    jsonByKind.set(kind, JSON.stringify(rows.map((row) => ({ ...row, version: ++version }))));
+    const versionedRows = rows.map((row) => {
+      version += Math.ceil(JSON.stringify(row).length / JSON_LENGTH_PER_VERSION);
+      return { ...row, version };
+    });
+    jsonByKind.set(kind, JSON.stringify(versionedRows));
     rowCounts[kind] = (rowCounts[kind] ?? 0) + (merged.insertedCounts[kind] ?? 0);
   }
   if (jsonByKind.size === 0) return version;

@@ -1,5 +1,6 @@
 import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
 import { promisify } from 'node:util';
+import PQueue from 'p-queue';
 
 // One of OWASP's equivalent scrypt settings; it takes 16 MB for each hash.
 const COST = { N: 2 ** 14, r: 8, p: 5 };
@@ -8,9 +9,11 @@ const KEY_BYTE_COUNT = 32;
 const GENERATED_PASSWORD_BYTE_COUNT = 15;
 
 const runScrypt = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
+// One hash at a time bounds memory, and leaves the thread pool to other requests.
+const hashQueue = new PQueue({ concurrency: 1 });
 
 function deriveKey(password: string, salt: string, cost: ScryptOptions): Promise<Buffer> {
-  return runScrypt(password.normalize('NFKC'), salt, KEY_BYTE_COUNT, cost);
+  return hashQueue.add(() => runScrypt(password.normalize('NFKC'), salt, KEY_BYTE_COUNT, cost));
 }
 
 export function generatePassword(): string {
