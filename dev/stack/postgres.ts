@@ -3,7 +3,7 @@ import { CommandError } from '@tracker/server/command-error';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 3_000;
-// Under the C locale pg_trgm ignores Korean and Chinese.
+// Linux has the first, and macOS the second.
 const UTF8_LOCALES = ['C.UTF-8', 'en_US.UTF-8'];
 
 function listLocalUrls(): string[] {

@@ -17,6 +17,11 @@ function isStrongKey(key: string): boolean {
   );
 }
 
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'Expected an IP address, a CIDR range, loopback, linklocal or uniquelocal',
+);
+
 export const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   SESSION_SIGNING_KEY: z
@@ -30,7 +35,7 @@ export const configSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(200).default(10),
   CORS_ORIGINS: commaSeparatedSchema.default([]),
-  TRUSTED_PROXIES: commaSeparatedSchema.default([]),
+  TRUSTED_PROXIES: commaSeparatedSchema.pipe(z.array(proxySchema)).default([]),
   RATE_LIMITS: z.stringbool().default(true),
   ...catalogueSettings,
   ...accountSettings,
@@ -54,5 +59,13 @@ export function parseSettings<Settings>(schema: z.ZodType<Settings>, environment
 }
 
 export function parseConfig(environment: Environment): Config {
-  return parseSettings(configSchema, environment);
+  const config = parseSettings(configSchema, environment);
+  // The server speaks only HTTP. Without the setting, all readers would share the proxy's limits.
+  const isBehindProxy = config.PUBLIC_URL.startsWith('https:');
+  if (isBehindProxy && config.RATE_LIMITS && config.TRUSTED_PROXIES.length === 0) {
+    throw new ConfigError([
+      'TRUSTED_PROXIES: Missing; name the proxy that serves the https PUBLIC_URL, such as loopback or 10.0.0.0/8',
+    ]);
+  }
+  return config;
 }

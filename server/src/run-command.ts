@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { CommandError } from './command-error.ts';
 import { isDatabaseUnavailable } from './database/errors.ts';
 
@@ -6,9 +7,14 @@ function describeFailure(error: unknown): unknown {
   if (isDatabaseUnavailable(error)) {
     return 'PostgreSQL does not answer at DATABASE_URL. Start it, or correct the setting.';
   }
-  if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') {
+  if (error instanceof pg.DatabaseError) {
+    return `PostgreSQL at DATABASE_URL answered: ${error.message} (SQLSTATE ${error.code})`;
+  }
+  const { code, syscall } = error as NodeJS.ErrnoException;
+  if (code === 'EADDRINUSE') {
     return 'PORT is already in use. Stop the process that uses it, or set another PORT.';
   }
+  if (syscall === 'listen') return `The server cannot listen on HOST and PORT (${code}).`;
   return error;
 }
 

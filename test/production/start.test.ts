@@ -1,8 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { incrementChapter } from '@tracker/core/library/actions/chapters';
 import { getChapter } from '@tracker/core/library/selectors';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { findFreePort } from '../../dev/stack/ports.ts';
+import { dropDatabase, replaceDatabaseName, runSql } from '../../dev/stack/postgres.ts';
 import { openTestPhone } from '../support/phone.ts';
 import { startProductionServer } from '../support/production-server.ts';
 import { createReader, createSecret } from '../support/reader.ts';
@@ -53,6 +54,44 @@ test.each(['short-key', '0123456789abcdef'.repeat(4)])(
     expect(message).not.toContain(key);
   },
 );
+
+function runServerToFailure(settings) {
+  const { DATABASE_URL, SESSION_SIGNING_KEY, PUBLIC_URL, JOURNAL_DIRECTORY } = stack.settings;
+  const requiredSettings = { DATABASE_URL, SESSION_SIGNING_KEY, PUBLIC_URL, JOURNAL_DIRECTORY };
+  return runToFailure('server/src/main.ts', {
+    ...requiredSettings,
+    ...stack.standIns.mangaUpdates.settings,
+    ...stack.standIns.expoPush.settings,
+    PORT: '0',
+    ...settings,
+  });
+}
+
+test.each([
+  [{ PUBLIC_URL: 'https://localhost' }, 'TRUSTED_PROXIES: Missing'],
+  [{ TRUSTED_PROXIES: 'nginx' }, 'Expected an IP address'],
+  [{ JOURNAL_DIRECTORY: 'package.json' }, 'JOURNAL_DIRECTORY: Expected a writable directory'],
+])('the server refuses the setting %j', (settings, expectedMessage) => {
+  expect(runServerToFailure(settings)).toContain(expectedMessage);
+});
+
+test('the server explains a missing database in one line', () => {
+  const DATABASE_URL = replaceDatabaseName(stack.databaseUrl, 'tracker_missing');
+
+  expect(runServerToFailure({ DATABASE_URL })).toMatch(/^PostgreSQL at .*tracker_missing.*$/);
+});
+
+test('the server refuses a database whose encoding is not UTF8', async () => {
+  const name = `tracker_test_latin1_${process.pid}`;
+  const DATABASE_URL = replaceDatabaseName(stack.databaseUrl, name);
+  await runSql(
+    stack.databaseUrl,
+    `create database ${name} template template0 encoding 'LATIN1' locale 'C'`,
+  );
+  onTestFinished(() => dropDatabase(DATABASE_URL));
+
+  expect(runServerToFailure({ DATABASE_URL })).toContain('encoding LATIN1; expected UTF8');
+});
 
 test('npm run dev explains a port that is in use in one line', () => {
   const message = runToFailure('dev/start.ts', { PORT: String(server.port) });

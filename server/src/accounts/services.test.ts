@@ -19,7 +19,7 @@ function createConfig(settings: Record<string, string>) {
   return parseConfig({
     DATABASE_URL: 'postgres://localhost/tracker',
     SESSION_SIGNING_KEY: randomBytes(32).toString('base64'),
-    PUBLIC_URL: 'https://example.com',
+    PUBLIC_URL: 'http://localhost',
     JOURNAL_DIRECTORY: 'journal',
     COVER_DIRECTORY: 'covers',
     ...settings,
