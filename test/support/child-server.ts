@@ -1,20 +1,28 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { ROOT_DIRECTORY } from './web-build.ts';
 
 const POLL_INTERVAL_MS = 100;
 
-/** Runs Node with `nodeArguments` and only `environment`, and resolves once its `/health` answers. */
+/** `command` must `exec` the server, so that signals reach it. Resolves once `/health` answers. */
 export async function startChildServer(
-  nodeArguments: string[],
+  command: string,
   port: number,
   environment: Record<string, string | undefined>,
 ) {
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn(command, {
+    shell: true,
     cwd: ROOT_DIRECTORY,
-    env: { ...environment, NODE_ENV: 'production', HOST: '127.0.0.1', PORT: String(port) },
+    env: {
+      ...environment,
+      PATH: path.dirname(process.execPath),
+      NODE_ENV: 'production',
+      HOST: '127.0.0.1',
+      PORT: String(port),
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exit = once(child, 'exit') as Promise<[number | null]>;

@@ -3,9 +3,6 @@ import type { Stack } from '../../dev/stack/start-stack.ts';
 import manifest from '../../package.json' with { type: 'json' };
 import { startChildServer } from './child-server.ts';
 
-// The arguments of `npm start`; without npm in between, a signal reaches the server itself.
-const START_ARGUMENTS = manifest.scripts.start.split(' ').slice(1);
-
 interface ProductionServerOptions {
   port?: number;
   settings?: Record<string, string>;
@@ -27,7 +24,7 @@ export async function startProductionServer(
   const sharedSettings = Object.entries(stack.settings).filter(
     ([name]) => !(name in appleSettings),
   );
-  return startChildServer(START_ARGUMENTS, port, {
+  return startChildServer(manifest.scripts.start, port, {
     ...Object.fromEntries(sharedSettings),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     LOG_LEVEL: undefined,
