@@ -10,7 +10,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Search: undefined;
+  Search: { query?: string } | undefined;
   /** `showNote` shows the pause note although the series is still on hold. */
   SeriesDetail: { seriesId: string; showNote?: boolean };
   Paywall: { reason: PaywallReason };
