@@ -20,7 +20,9 @@ export async function openRuntime(services: DeviceServices & { serverUrl: string
   );
   const preferences = await openPreferences(storage);
 
-  const session = createSessionManager(services, async () => {
+  const session = createSessionManager(services, async (cause) => {
+    // A secret can outlive a reinstall. A library that never synced is not the deleted account's.
+    if (cause === 'refusal' && storage.checkpointStore.getState().cursor === null) return;
     await clearLibraryStorage(storage);
     await preferences.clearValues();
   });
