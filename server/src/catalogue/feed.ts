@@ -11,7 +11,10 @@ function readFeedState(db: Database) {
     .select([
       'epoch',
       sql<number>`(select last_value from series_feed_version)`.as('lastVersion'),
-      sql<boolean>`exists (select from series_feed where version is null)`.as('hasUnversionedRows'),
+      // Nulls sort first. `exists` would scan the table while its statistics are stale.
+      sql<boolean>`(select version is null from series_feed order by version desc limit 1)`.as(
+        'hasUnversionedRows',
+      ),
     ])
     .executeTakeFirstOrThrow();
 }

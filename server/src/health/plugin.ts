@@ -11,14 +11,12 @@ export const healthPlugin: FeaturePlugin = async (app, { context: { db } }) => {
       schema: { summary: 'Report catalogue progress', response: { 200: healthSchema } },
     },
     async () => {
-      const counts = await db
-        .selectFrom('series')
-        .select(({ fn }) => [
-          fn.countAll<number>().as('series'),
-          fn.count<number>('detailedAt').as('detailed'),
-        ])
+      // Both counts come from indexes, which are much smaller than the table.
+      const countQuery = db.selectFrom('series').select(db.fn.countAll<number>().as('seriesCount'));
+      const { seriesCount, pendingCount } = await countQuery
+        .select(countQuery.where('detailedAt', 'is', null).as('pendingCount'))
         .executeTakeFirstOrThrow();
-      return { ok: true, ...counts };
+      return { ok: true, series: seriesCount, detailed: seriesCount - (pendingCount ?? 0) };
     },
   );
 };

@@ -41,6 +41,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ) stored,
       updated_at timestamptz not null default now()
     );
+    create index series_without_details on series (id) where detailed_at is null;
 
     -- The inputs of the API's Series, except its follower count and rating.
     create function get_series_content(s series) returns text language sql stable as $$
