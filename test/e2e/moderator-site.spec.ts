@@ -26,7 +26,11 @@ const test = base.extend({
 
 const LIST_DECISIONS = [
   { buttons: ['Dismiss'], expectedAvailability: [true, true], logText: 'dismissed the reports' },
-  { buttons: ['Take down'], expectedAvailability: [false, true], logText: 'took down a list' },
+  {
+    buttons: ['Take down…', 'Take the list down'],
+    expectedAvailability: [false, true],
+    logText: 'took down a list',
+  },
   {
     buttons: ['Bar owner', 'Bar from sharing'],
     expectedAvailability: [false, false],

@@ -1,6 +1,8 @@
 @font-face {
   font-family: 'Dela Gothic One';
   src: url('/assets/display.woff2') format('woff2');
+  /* Headings ask for bold, so that the fallback font of other scripts matches this heavy face. */
+  font-weight: 400 900;
   font-display: swap;
 }
 @font-face {
@@ -62,8 +64,9 @@ body {
 h1,
 h2 {
   font-family: var(--display-font);
-  font-weight: 400;
+  font-weight: 900;
   line-height: 1.2;
+  word-break: keep-all;
 }
 
 a {

@@ -49,6 +49,7 @@
   bottom: 0;
   margin-block: -12px;
   padding-block: 12px;
+  border-top: 1px solid var(--border);
   background: var(--surface);
 }
 

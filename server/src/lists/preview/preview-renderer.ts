@@ -18,7 +18,7 @@ import { TILE_POSITIONS } from './layout.ts';
 import type { PreviewContent } from './render-preview.ts';
 
 const MAX_QUEUED_PREVIEWS = 8;
-/** An image takes about 100 KB. */
+/** An image takes about 150 KB. */
 const MAX_CACHED_PREVIEWS = 50;
 const RENDER_TIMEOUT_MS = 30_000;
 const RENDER_COMMAND_PATH = path.join(import.meta.dirname, 'render-command.ts');

@@ -14,6 +14,10 @@ const FONT_DESCRIPTIONS = {
   body: 'Figtree,Noto Sans KR Bold',
 };
 
+// Pango would break a Korean word between any two syllables.
+const HANGUL_SYLLABLE_BOUNDARY = /(?<=[가-힣])(?=[가-힣])/g;
+const WORD_JOINER = '\u2060';
+
 interface TextStyle {
   font: keyof typeof FONT_DESCRIPTIONS;
   /** In pixels, descending. The first size at which the text fits is used. */
@@ -55,8 +59,10 @@ async function drawText(markup: string, style: TextStyle, fontSize: number) {
 /** Draws `text` literally on a transparent background, within the bounds of `style`. */
 export async function renderText(text: string, style: TextStyle): Promise<TextImage | null> {
   await (fontRegistration ??= registerFonts());
-  const escapedText = escapeUTF8(text.replace(/[\s\p{Cc}]+/gu, ' '));
-  const markup = `<span foreground="${style.color}" line_height="0.82">${escapedText}</span>`;
+  const escapedText = escapeUTF8(
+    text.replace(/[\s\p{Cc}]+/gu, ' ').replace(HANGUL_SYLLABLE_BOUNDARY, WORD_JOINER),
+  );
+  const markup = `<span foreground="${style.color}" line_height="0.82" insert_hyphens="false">${escapedText}</span>`;
 
   let drawing = null;
   for (const fontSize of style.fontSizes) {
