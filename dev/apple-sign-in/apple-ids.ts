@@ -1,4 +1,4 @@
-export interface AppleId {
+interface AppleId {
   name: string;
   /** Apple's stable `sub` for this person and this app. */
   subject: string;

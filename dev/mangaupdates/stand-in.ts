@@ -22,7 +22,7 @@ export type CatalogueChoice =
   | { kind: 'live' };
 
 /** Runs before each API request. If it sends a reply, that replaces the normal response. */
-export type Interceptor = (request: FastifyRequest, reply: FastifyReply) => unknown;
+type Interceptor = (request: FastifyRequest, reply: FastifyReply) => unknown;
 
 type LinesById = ReadonlyMap<number, CatalogueLine>;
 

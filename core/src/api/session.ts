@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const secretSchema = z.string().regex(/^[0-9a-fA-F]{64}$/, 'Expected 64 hexadecimal digits');
+const secretSchema = z.string().regex(/^[0-9a-fA-F]{64}$/, 'Expected 64 hexadecimal digits');
 export const sessionRequestSchema = z.object({ secret: secretSchema });
 export const sessionResponseSchema = z.object({ token: z.string(), userId: z.string() });
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;

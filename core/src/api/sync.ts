@@ -6,7 +6,7 @@ export const SYNC_MAX_REQUEST_ROWS = 1_000;
 export const SYNC_MAX_REQUEST_BYTES = 2 * 1024 * 1024;
 
 /** `version` is meaningful only for the account and the server epoch that issued it. */
-export const syncCursorSchema = z.object({
+const syncCursorSchema = z.object({
   userId: z.string().max(64),
   epoch: z.string().max(64),
   version: z.int().nonnegative(),

@@ -8,7 +8,7 @@ export const PUB_STATUSES = ['ongoing', 'hiatus', 'finished', 'cancelled', 'unkn
 export type PubStatus = (typeof PUB_STATUSES)[number];
 
 /** Whose data a figure reflects: MangaUpdates', this app's readers', or both. */
-export const FIGURE_ORIGINS = ['source', 'readers', 'blended'] as const;
+const FIGURE_ORIGINS = ['source', 'readers', 'blended'] as const;
 export type FigureOrigin = (typeof FIGURE_ORIGINS)[number];
 
 /** The MangaUpdates id in decimal. */

@@ -8,7 +8,7 @@ import { announceReturn } from './returns.ts';
 // Editors at the source revert each other. Without a new chapter, a return this soon is the same one.
 const REPEATED_RETURN_WINDOW_MS = 7 * 86_400_000;
 
-export interface SourceChange {
+interface SourceChange {
   seriesId: number;
   previous: { sourcePubStatus: PubStatus; latestChapter: number | null };
   current: { sourcePubStatus: PubStatus; latestChapter: number | null };

@@ -8,7 +8,7 @@ import { HttpError } from './errors.ts';
  * Who may call a route. `reader` is enforced here. `moderator` is enforced by the admin plugin,
  * and `signed` by the handler, which verifies the signature of the payload.
  */
-export type Access = 'public' | 'reader' | 'moderator' | 'signed';
+type Access = 'public' | 'reader' | 'moderator' | 'signed';
 
 export interface RouteDescription {
   method: string;

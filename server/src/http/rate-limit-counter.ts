@@ -3,7 +3,7 @@ import type { Pool } from 'pg';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 /** Counts one request of `caller`. Resolves to the milliseconds to wait, or 0 if it is allowed. */
-export type RateLimitCounter = (caller: string) => Promise<number>;
+type RateLimitCounter = (caller: string) => Promise<number>;
 
 interface CounterOptions {
   name: string;

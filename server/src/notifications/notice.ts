@@ -4,7 +4,7 @@ interface SeriesNotice {
   title: string;
 }
 
-export interface DigestNotice {
+interface DigestNotice {
   kind: 'digest';
   chapterCount: number;
   seriesCount: number;

@@ -5,7 +5,7 @@ import type { Database } from '../database/connection.ts';
 import type { Session } from './tokens.ts';
 
 /** A secret has 256 random bits, so a fast unsalted hash is sufficient. */
-export function hashSecret(secret: string): string {
+function hashSecret(secret: string): string {
   return hash('sha256', Buffer.from(secret, 'hex'));
 }
 

@@ -61,12 +61,12 @@ test.each([null, {}, { ...RECORD, title: ' ' }, { ...RECORD, series_id: -1 }])(
   },
 );
 
-test('accepts a record whatever its optional fields hold', () => {
+test('accepts a record whatever its optional fields hold', async () => {
   const fieldName = fc.constantFrom(
     ...['associated', 'type', 'genres', 'year', 'authors', 'status', 'description'],
     ...['latest_chapter', 'image', 'bayesian_rating', 'rating_votes', 'rank'],
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.dictionary(fieldName, fc.jsonValue()), (fields) => {
       expect(parseSeriesRecord({ ...RECORD, ...fields })?.id).toBe(RECORD.series_id);
     }),

@@ -2,7 +2,7 @@ import type { Database } from '../../database/connection.ts';
 import type { CatalogueSyncRow } from '../tables.ts';
 import { findUnfinishedSync } from './sync-records.ts';
 
-export interface CatalogueSyncStatus extends Omit<CatalogueSyncRow, 'id' | 'pendingSearches'> {
+interface CatalogueSyncStatus extends Omit<CatalogueSyncRow, 'id' | 'pendingSearches'> {
   /** `retrying`: interrupted by `lastError`, and resumed automatically. */
   state: 'running' | 'retrying' | 'succeeded' | 'failed';
   /** Series whose details are still to be fetched. */
