@@ -1,6 +1,7 @@
 import { generateSampleSeries } from '../../dev/mangaupdates/sample/generate-sample.ts';
 import { runCatalogueSync } from '../support/catalogue.ts';
 import { insertSeries } from '../support/series.ts';
+import { listSeriousViolations } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const TITLE = 'Crimson Ledger';
@@ -93,7 +94,8 @@ test.describe('with a series in the library', () => {
     });
 
     await expect(
-      page.getByRole('group', { name: TITLE }).getByText('C', { exact: true }),
+      page.getByRole('group', { name: TITLE }).locator('svg', { hasText: /^C$/ }),
     ).toBeVisible();
+    expect(await listSeriousViolations(page)).toEqual([]);
   });
 });

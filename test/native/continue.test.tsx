@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pinSeries } from '@tracker/core/library/actions/pins';
 import { http } from 'msw';
-import { createSyncResponse, SERVER_URL } from './support/api.ts';
+import { createSyncResponse } from '../support/responses.ts';
+import { SERVER_URL } from './support/api.ts';
 import { pressButton } from './support/press-button.ts';
 import { buildSeries, renderApp } from './support/render-app.tsx';
 

@@ -63,14 +63,28 @@ test('the error of a field is announced', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a title.');
 });
 
-test('a cover that failed offline loads again after a reconnection', async () => {
-  const listImages = () => screen.container.queryAll(({ props }) => 'recyclingKey' in props);
-  const series = { title: 'Amber Gate', coverUrl: null, sourceCoverUrl: 'https://example.com/1' };
-  await render(<Cover series={series} />);
-  await fireEvent(listImages()[0], 'error', { nativeEvent: { error: 'offline' } });
-  expect(listImages()).toHaveLength(0);
+describe('Cover', () => {
+  const COVER_URL = 'https://example.com/1';
+  const queryImage = () => screen.container.queryAll(({ props }) => 'recyclingKey' in props)[0];
+  const failImage = () => fireEvent(queryImage(), 'error', { nativeEvent: { error: 'offline' } });
 
-  await act(() => emitNetworkState({ isConnected: true, type: 'WIFI' }));
+  test('falls back to another size', async () => {
+    const series = { title: 'Amber Gate', coverUrl: COVER_URL, sourceCoverUrl: null };
+    await render(<Cover series={series} size="large" />);
 
-  expect(listImages()).toHaveLength(1);
+    await failImage();
+
+    expect(queryImage().props.source).toEqual([{ uri: `${COVER_URL}?size=medium` }]);
+  });
+
+  test('loads again after a reconnection', async () => {
+    const series = { title: 'Amber Gate', coverUrl: null, sourceCoverUrl: COVER_URL };
+    await render(<Cover series={series} />);
+    await failImage();
+    expect(queryImage()).toBeUndefined();
+
+    await act(() => emitNetworkState({ isConnected: true, type: 'WIFI' }));
+
+    expect(queryImage().props.source).toEqual([{ uri: COVER_URL }]);
+  });
 });

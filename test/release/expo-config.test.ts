@@ -53,6 +53,13 @@ test('has the entitlements for Apple sign-in and push', () => {
   ]);
 });
 
+test('allows landscape on an iPad only', () => {
+  const { infoPlist } = config.ios;
+
+  expect(infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
+  expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+});
+
 test('registers the link scheme', () => {
   expect(config.ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('webtoontracker');
 });

@@ -25,6 +25,14 @@ interface CoverProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** In order of preference. Offline, only another size may be in the cache. */
+function listCandidateUrls({ coverUrl, sourceCoverUrl }: CoverSource, size: CoverSize): string[] {
+  const getUrl = (urlSize: CoverSize) => coverUrl && getSizedCoverUrl(coverUrl, urlSize);
+  return [getUrl(size), sourceCoverUrl, getUrl('medium'), getUrl('small')].filter(
+    (url) => url !== null,
+  );
+}
+
 /** A tab stays mounted for days, so the list is cleared whenever the network may have returned. */
 function useFailedUrls() {
   const [failedUrls, setFailedUrls] = useState<string[]>([]);
@@ -41,20 +49,23 @@ function useFailedUrls() {
   return [failedUrls, setFailedUrls] as const;
 }
 
-/** Decorative. It falls back from the server's copy to the source's URL to a placeholder. */
+/** Decorative. It shows a placeholder if no URL loads. */
 export function Cover({ series, size = 'medium', width, blurRadius, style }: CoverProps) {
   const styles = useStyles();
   const [failedUrls, setFailedUrls] = useFailedUrls();
-  const candidateUrls = [
-    series.coverUrl && getSizedCoverUrl(series.coverUrl, size),
-    series.sourceCoverUrl,
-  ];
-  const url = candidateUrls.find((candidate) => candidate && !failedUrls.includes(candidate));
+  const url = listCandidateUrls(series, size).find((candidate) => !failedUrls.includes(candidate));
+  // The previous screen has usually cached the medium size.
+  const previewSource =
+    size === 'large' && series.coverUrl
+      ? { uri: getSizedCoverUrl(series.coverUrl, 'medium') }
+      : null;
   return (
     <View aria-hidden style={[styles.cover, size === 'small' && styles.small, { width }, style]}>
       {url ? (
         <Image
           source={url}
+          placeholder={previewSource}
+          placeholderContentFit="cover"
           recyclingKey={url}
           accessibilityLabel=""
           cachePolicy="memory-disk"

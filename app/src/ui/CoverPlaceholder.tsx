@@ -1,7 +1,33 @@
 import { getPlaceholderStyle } from '@tracker/core/catalogue/placeholder';
-import { StyleSheet } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
+import { useId } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import Svg, { Defs, Path, Rect, Text, Use } from 'react-native-svg';
 import { DARK_COLORS, FONTS } from './theme.ts';
+
+function Initial({ letter }: { letter: string }) {
+  const id = useId();
+  const glyph = (
+    <Text
+      id={id}
+      x={50}
+      y={89}
+      fontSize={44}
+      fontFamily={FONTS.display}
+      textAnchor="middle"
+      fill={DARK_COLORS.text}
+    >
+      {letter}
+    </Text>
+  );
+  if (Platform.OS !== 'web') return glyph;
+  // Drawn by reference, the letter is artwork and not part of the enclosing control's text.
+  return (
+    <>
+      <Defs>{glyph}</Defs>
+      <Use href={`#${id}`} />
+    </>
+  );
+}
 
 /** Fills its parent. */
 export function CoverPlaceholder({
@@ -22,18 +48,7 @@ export function CoverPlaceholder({
     >
       <Rect width={100} height={150} fill={color} />
       <Path d="M0 0h100v18L0 40zM0 128l100-22v44H0z" fill={DARK_COLORS.background} opacity={0.35} />
-      {hasLetter && (
-        <Text
-          x={50}
-          y={89}
-          fontSize={44}
-          fontFamily={FONTS.display}
-          textAnchor="middle"
-          fill={DARK_COLORS.text}
-        >
-          {letter}
-        </Text>
-      )}
+      {hasLetter && <Initial letter={letter} />}
     </Svg>
   );
 }

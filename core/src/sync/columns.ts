@@ -12,7 +12,7 @@ export interface Column {
   type: ColumnType;
 }
 
-export interface Table {
+interface Table {
   name: string;
   columns: Column[];
 }

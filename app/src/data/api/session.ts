@@ -13,7 +13,7 @@ import { sendHttpRequest, type HttpDependencies } from './http.ts';
 const SECRET_BYTE_COUNT = 32;
 
 /** `deleted` lasts from the wipe until the new account's first session. */
-export type SessionStatus =
+type SessionStatus =
   { state: 'active'; userId: string } | { state: 'unknown' | 'revoked' | 'deleted' };
 
 type SessionDependencies = HttpDependencies &

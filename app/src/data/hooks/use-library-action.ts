@@ -12,7 +12,7 @@ interface ActionOptions {
 }
 
 /** A sheet closes on `blocked`, to reveal the Paywall, and keeps its input on `failed`. */
-export type ActionOutcome = 'committed' | 'blocked' | 'failed';
+type ActionOutcome = 'committed' | 'blocked' | 'failed';
 
 /** The only way that screens change the library: it opens the Paywall and reports failed writes. */
 export function useLibraryAction() {

@@ -2,26 +2,12 @@ import { SECRET_REVOKED } from '@tracker/core/api/session';
 import { incrementChapter } from '@tracker/core/library/actions/chapters';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { openTestPhone } from '../../../../test/support/phone.ts';
+import { createSessionResponse, createSyncResponse } from '../../../../test/support/responses.ts';
 
-const USER_ID = '00000000-0000-4000-8000-000000000001';
 const SERIES_ID = '1';
 
 let phone;
 let handleSyncRequest;
-
-function createSyncResponse(overrides) {
-  return Response.json({
-    cursor: { userId: USER_ID, epoch: 'epoch', version: 0 },
-    reset: false,
-    hasMore: false,
-    changes: {},
-    refused: [],
-    plan: 'free',
-    proExpiresAt: null,
-    serverTime: Date.now(),
-    ...overrides,
-  });
-}
 
 function createErrorResponse(status, code) {
   return Response.json({ error: { code, message: code } }, { status });
@@ -55,8 +41,7 @@ beforeEach(async () => {
   // Without jitter, each delay is the shortest possible.
   vi.spyOn(Math, 'random').mockReturnValue(0);
   handleSyncRequest = vi.fn(() => createSyncResponse());
-  const fetch = async (url) =>
-    url === '/v1/sync' ? handleSyncRequest() : Response.json({ token: 'token', userId: USER_ID });
+  const fetch = async (url) => (url === '/v1/sync' ? handleSyncRequest() : createSessionResponse());
   phone = await openTestPhone({ serverUrl: '' }, { fetch });
   phone.sync.startScheduling();
   await phone.sync.syncNow();

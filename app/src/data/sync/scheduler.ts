@@ -27,8 +27,6 @@ function getRetryDelay(failureCount: number): number {
   return delay * (0.5 + Math.random() / 2);
 }
 
-export type SyncScheduler = ReturnType<typeof createSyncScheduler>;
-
 export function createSyncScheduler(dependencies: SyncDependencies) {
   const statusStore = createStore<SyncStatus>(() => ({ state: 'waiting', reason: 'pending' }));
   const runExclusive = pLimit(1);

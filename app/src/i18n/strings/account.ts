@@ -206,7 +206,7 @@ export const account = defineStrings({
       discarded: 'Retirée',
       merge: {
         title: 'Les fusionner',
-        description: 'Garde toutes les séries, notes et listes, au chapitre le plus avancé.',
+        description: 'Garde tout, au chapitre le plus avancé.',
         confirm: 'Fusionner',
       },
       keep_this: {
@@ -231,7 +231,7 @@ export const account = defineStrings({
     deletion: {
       title: 'Supprimer le compte',
       message:
-        'Votre bibliothèque, votre historique, vos notes, vos listes et vos liens partagés seront effacés de notre serveur et de tous vos téléphones. C’est irréversible.',
+        'Votre bibliothèque, votre historique, vos mémos, vos listes et vos liens partagés seront effacés de notre serveur et de tous vos téléphones. C’est irréversible.',
       billing: {
         title: 'Pro vous sera toujours facturé',
         message:

@@ -67,7 +67,7 @@ export const hiatus = defineStrings({
       notOnHiatus: 'Cette série n’est plus en hiatus.',
     },
     returns: {
-      title: 'De retour de hiatus',
+      title: 'De retour après un hiatus',
       since: 'Reprise le {{date}}',
       stoppedAt: 'Vous en étiez au ch. {{chapter}}',
       dismiss: 'Masquer le retour de {{title}}',

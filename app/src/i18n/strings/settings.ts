@@ -68,7 +68,8 @@ export const settings = defineStrings({
       title: 'Crédits',
       thanks: 'Merci à celles et ceux qui écrivent, dessinent et traduisent chaque chapitre.',
       series: 'Séries',
-      mangaUpdates: 'Les fiches des séries, leurs abonnés et leurs notes viennent de MangaUpdates.',
+      mangaUpdates:
+        'Les fiches des séries, leur nombre de lecteurs et leurs notes viennent de MangaUpdates.',
       coversTitle: 'Couvertures et chapitres',
       covers:
         'Les couvertures appartiennent à leurs auteurs et éditeurs. L’app n’héberge aucun chapitre : lisez-les sur les plateformes officielles.',

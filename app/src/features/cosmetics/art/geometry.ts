@@ -4,7 +4,7 @@ export const BANNER_HEIGHT = 300;
 export type Bounds = readonly [left: number, top: number, width: number, height: number];
 export const BANNER_BOUNDS: Bounds = [0, 0, BANNER_WIDTH, BANNER_HEIGHT];
 
-export interface ScatterPoint {
+interface ScatterPoint {
   x: number;
   y: number;
   /** In [0, 1), to vary a size or a speed. */
