@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deleteAccount } from '@tracker/app/src/features/account/account-requests.ts';
 import {
   signInWithApple,
   signInWithRecoveryCode,
@@ -96,6 +97,19 @@ test.each([
 
   await phone.sync.syncNow();
   expect({ userId: getUserId(phone), userCount: await countUsers() }).toEqual(expected);
+});
+
+test('a reinstall that kept the secret of a deleted account keeps what was logged since', async () => {
+  const otherPhone = await openPhoneWith(stack, ENTRIES);
+  const secret = await otherPhone.services.secretStore.readSecret();
+  await deleteAccount(otherPhone);
+  const phone = await openTestPhone(stack, { secret });
+  await phone.library.runAction(incrementChapter('3'));
+
+  await expect(phone.sync.syncNow()).rejects.toMatchObject({ status: 410 });
+  await phone.sync.syncNow();
+
+  expect(listSeriesIds(await openSecondPhone(stack, phone))).toEqual(['3']);
 });
 
 test('a reinstall that kept the secret pulls the library', async () => {

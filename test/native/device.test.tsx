@@ -1,6 +1,7 @@
 import { device } from '@tracker/app/src/platform/device.ts';
 import { parseHttpUrl } from '@tracker/core/http-url';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import { emitNetworkState } from './support/network.ts';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
@@ -12,7 +13,7 @@ const CELLULAR = { isConnected: true, type: 'CELLULAR' };
 test.each([
   ['a return from offline', OFFLINE, WIFI, 1],
   ['a change of network type', WIFI, CELLULAR, 1],
-  ['a repeated state', WIFI, { ...WIFI }, 0],
+  ['a repeated state', WIFI, { ...WIFI }, Platform.OS === 'android' ? 0 : 1],
   ['a disconnection', WIFI, OFFLINE, 0],
 ])('counts the reconnections of %s', (_, previousState, nextState, expectedCount) => {
   const listener = jest.fn();

@@ -1,5 +1,5 @@
 import { addNetworkStateListener, type NetworkState } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 const networkStore = createStore<NetworkState>(() => ({}));
@@ -15,6 +15,7 @@ export function subscribeToForeground(listener: () => void): () => void {
 export function subscribeToReconnect(listener: () => void): () => void {
   return networkStore.subscribe(({ isConnected, type }, previous) => {
     // Android repeats the state whenever a capability, such as the signal strength, changes.
-    if (isConnected && (!previous.isConnected || type !== previous.type)) listener();
+    const isRepeated = Platform.OS === 'android' && previous.isConnected && type === previous.type;
+    if (isConnected && !isRepeated) listener();
   });
 }

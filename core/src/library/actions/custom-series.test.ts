@@ -61,6 +61,16 @@ test('a target already in the library keeps the further chapter', async () => {
   expect(getChapter(state, TARGET_ID)).toBe(40);
 });
 
+test('a custom series that was never started leaves the status of the target unchanged', async () => {
+  const state = await applyActions(
+    pauseSeries(TARGET_ID, { text: '', chapter: null, notifyAtChapter: 80 }),
+    addCustomSeries(CUSTOM_ID, { title: 'Mine', type: null, chapterCount: null }),
+    redirectCustomSeries(CUSTOM_ID, TARGET_ID),
+  );
+
+  expect(findEntry(state, TARGET_ID)).toMatchObject({ status: 'on_hold', notifyAtChapter: 80 });
+});
+
 test('the reading limit does not block a redirect', async () => {
   const otherIds = Array.from({ length: 29 }, (_, index) => String(100 + index));
   const state = await redirectAfter(setStatuses(otherIds, 'reading'));
