@@ -14,13 +14,7 @@ import { transferShares } from '@tracker/server/lists/transfer-shares';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createNumberedLists, sendShareRequest } from '../support/lists.ts';
 import { startTestStack } from '../support/stack.ts';
-import {
-  createListOwner,
-  createSharedList,
-  fetchPage,
-  submitReport,
-  syncActions,
-} from './support.ts';
+import { createSharedList, fetchPage, submitReport, syncActions } from './support.ts';
 
 const stack = await startTestStack();
 const { db, journal, config } = stack.context;

@@ -75,12 +75,8 @@ body:has(.hero) .site-header {
 .hero h1 {
   margin: 14px 0 0;
   font-size: clamp(1.875rem, 5.2vw, 3.75rem);
-  /* The display face has one weight; this asks for a bold fallback for Korean or Chinese. */
-  font-weight: 800;
-  font-synthesis: none;
   line-height: 1.12;
   text-wrap: balance;
-  word-break: keep-all;
 }
 
 .hero h1.long {
