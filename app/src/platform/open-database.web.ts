@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { cacheStatements } from './cache-statements.ts';
 import { DatabaseLockedError, type SqlDatabase } from './sql-database.ts';
 
 // After a reload, the previous page may still hold the lock for a moment.
@@ -24,5 +25,5 @@ export async function openDatabase(name: string): Promise<SqlDatabase> {
   const database = await openDatabaseAsync(name);
   // With one connection, keeping the journal file avoids creating and deleting it per commit.
   await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
-  return database;
+  return cacheStatements(database);
 }

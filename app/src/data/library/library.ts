@@ -10,7 +10,7 @@ import type { DeviceServices } from '../../platform/device-services.ts';
 import type { SqlDatabase } from '../../platform/sql-database.ts';
 import { runTransaction } from '../sqlite/connection.ts';
 import { recordRestoredStamps } from './clock-correction.ts';
-import { computeMerge, writeMerge, type LibraryStorage } from './storage.ts';
+import { computeActionMerge, computeMerge, writeMerge, type LibraryStorage } from './storage.ts';
 import { readAllRows } from './tables.ts';
 
 export type ActionResult =
@@ -51,8 +51,7 @@ export function createLibrary(
       context,
       scaleProgress(reportProgress, 0, 0.3),
     );
-    const merge = await computeMerge(
-      database,
+    const merge = await computeActionMerge(
       before,
       changes,
       scaleProgress(reportProgress, 0.3, 0.5),

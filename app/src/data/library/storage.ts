@@ -3,6 +3,7 @@ import { mergeRedirectedEntries } from '@tracker/core/library/redirects';
 import { EMPTY_LIBRARY, replaceRows, type LibraryState } from '@tracker/core/library/state';
 import type { ReportProgress } from '@tracker/core/progress';
 import { countRows, ROW_KINDS, type ChangeSet } from '@tracker/core/sync/change-set';
+import type { ChapterEvent } from '@tracker/core/sync/chapter-event';
 import { listReferencedEventIds, type ChapterProgress } from '@tracker/core/sync/chapter-progress';
 import { mergeChanges } from '@tracker/core/sync/merge-changes';
 import { RECORD_KINDS } from '@tracker/core/sync/records';
@@ -60,8 +61,11 @@ export async function openLibraryStorage(database: SqlDatabase): Promise<Library
 }
 
 /** With `reportProgress` it works in batches; without, in as few statements as possible. */
-export async function computeMerge(
-  database: SqlDatabase,
+/** Resolves to the series id of each stored event that `events` are or replace, by event id. */
+type EventLookup = (events: readonly ChapterEvent[]) => Promise<ReadonlyMap<string, string>>;
+
+async function mergeIntoState(
+  lookUpEvents: EventLookup,
   state: LibraryState,
   incoming: ChangeSet,
   reportProgress?: ReportProgress,
@@ -71,8 +75,7 @@ export async function computeMerge(
   const parts = reportProgress ? splitChangeSet(incoming) : [incoming];
   for (const [partIndex, part] of parts.entries()) {
     await reportProgress?.(partIndex / parts.length);
-    const eventIds = listReferencedEventIds(part.events ?? []);
-    const seriesIdByEventId = await readSeriesIdsOfEvents(database, eventIds);
+    const seriesIdByEventId = await lookUpEvents(part.events ?? []);
     const merged = mergeChanges({ ...state, seriesIdByEventId }, part);
     appendChanges(changes, merged.changes);
     progress.push(...merged.progress);
@@ -86,6 +89,30 @@ export async function computeMerge(
     changes: { ...changes, entries: [...(changes.entries ?? []), ...redirectTargets] },
     progress,
   };
+}
+
+/** Merges rows from a sync or a backup, some of which may be stored already. */
+export function computeMerge(
+  database: SqlDatabase,
+  state: LibraryState,
+  incoming: ChangeSet,
+  reportProgress?: ReportProgress,
+): Promise<PendingMerge> {
+  const lookUpEvents: EventLookup = (events) =>
+    readSeriesIdsOfEvents(database, listReferencedEventIds(events));
+  return mergeIntoState(lookUpEvents, state, incoming, reportProgress);
+}
+
+/** Needs no query: the events of an action are new, and replace only heads, which are in memory. */
+export function computeActionMerge(
+  state: LibraryState,
+  changes: ChangeSet,
+  reportProgress: ReportProgress,
+): Promise<PendingMerge> {
+  const listHeads = (seriesId: string) => state.progress.get(seriesId)?.heads ?? [];
+  const lookUpEvents: EventLookup = async (events) =>
+    new Map(events.flatMap(({ seriesId }) => listHeads(seriesId).map(({ id }) => [id, seriesId])));
+  return mergeIntoState(lookUpEvents, state, changes, reportProgress);
 }
 
 /** With `reportProgress` it writes in batches; without, in one statement per table. */
