@@ -171,11 +171,34 @@ for (const layout of ['Mosaic', 'Cards', 'Shelf']) {
   test(`${layout}: has no serious accessibility violation`, async ({ openWithSeries }) => {
     const { page } = await openWithSeries(THREE_READING, { getActions: ([id]) => [pinSeries(id)] });
     await selectLayout(page, layout);
-    await expect(getItem(page, SECOND)).toContainText('108 unread');
+    await expect(getItem(page, SECOND).getByRole('img', { name: '108 unread' })).toContainText(
+      '108',
+    );
 
     expect(await listSeriousViolations(page)).toEqual([]);
   });
 }
+
+test('in the mosaic, no chapter button overlaps the cover', async ({ openWithSeries }) => {
+  const { page } = await openWithSeries(THREE_READING);
+  await selectLayout(page, 'Mosaic');
+  await getStableCenter(getIncrementButton(page, FIRST));
+
+  const cover = await getOpenButton(page, FIRST).boundingBox();
+  const increment = await getIncrementButton(page, FIRST).boundingBox();
+  const decrement = await getDecrementButton(page, FIRST).boundingBox();
+
+  expect(Math.min(increment.y, decrement.y)).toBeGreaterThanOrEqual(cover.y + cover.height);
+});
+
+test('the chapter field opened from the menu has the focus', async ({ openWithSeries }) => {
+  const { page } = await openWithSeries(THREE_READING);
+
+  await getButton(page, `Options for ${FIRST}`).tap();
+  await getButton(page, 'Type a chapter number').tap();
+
+  await expect(page.getByRole('textbox', { name: 'Last chapter read' })).toBeFocused();
+});
 
 test('a pin moves without a drag', async ({ openWithSeries }) => {
   const { page } = await openWithSeries(THREE_READING, { getActions: (ids) => ids.map(pinSeries) });

@@ -72,6 +72,17 @@ test('search matches an alias offline', async ({ openWithSeries, stack }) => {
   await expect.poll(() => listVisibleTitles(page)).toEqual([CRIMSON]);
 });
 
+test('a search without a match continues in the catalogue', async ({ openWithSeries }) => {
+  const { page } = await openWithSeries([...SEEDS, { title: 'Quiet Orchard' }], {
+    getPath: () => '/library',
+  });
+
+  await page.getByRole('searchbox', { name: 'Search your library' }).fill('quiet orchard');
+  await getButton(page, 'Search the catalogue').tap();
+
+  await expect(getButton(page, 'Add Quiet Orchard to your library')).toBeVisible();
+});
+
 test('a swipe removes nothing when the confirm step is cancelled', async ({ openWithSeries }) => {
   const page = await openLibrary(openWithSeries);
 

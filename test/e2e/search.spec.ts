@@ -20,7 +20,9 @@ function getResult(page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title}`) });
 }
 
-test('acceptance 8: "tower climb" lists the series with its alias highlighted', async ({ openApp }) => {
+test('acceptance 8: "tower climb" lists the series with its alias highlighted', async ({
+  openApp,
+}) => {
   const page = await openApp({ path: '/explore' });
 
   await page.getByRole('button', { name: 'Search series' }).click();
@@ -42,7 +44,11 @@ test('requests only a query of two characters that has stood for 250 ms', async 
   await getSearchField(page).waitFor();
   await page.clock.pauseAt(Date.now() + 60_000);
 
-  for (const [text, pauseMs] of [['c', 1_000], ['cri', 249], ['cr', 250]]) {
+  for (const [text, pauseMs] of [
+    ['c', 1_000],
+    ['cri', 249],
+    ['cr', 250],
+  ]) {
     await getSearchField(page).fill(text);
     await page.clock.runFor(pauseMs);
   }
@@ -81,7 +87,9 @@ test('shows limited results from the device while offline', async ({ openApp, st
   await getSearchField(page).fill('tower clmber');
 
   await expect(page.getByText('Limited results')).toBeVisible();
-  await expect(getResult(page, 'Ascent of Ash').getByTestId('highlight')).toHaveText('Tower Climber');
+  await expect(getResult(page, 'Ascent of Ash').getByTestId('highlight')).toHaveText(
+    'Tower Climber',
+  );
 });
 
 test('a result opens offline, before the catalogue has downloaded', async ({ openApp, stack }) => {
@@ -103,7 +111,16 @@ test('offers a custom series when nothing is found', async ({ openApp }) => {
 
   await getSearchField(page).fill('Zephyr Quarterly');
   await expect(page.getByRole('heading', { name: 'No series found' })).toBeVisible();
-  await page.getByRole('button', { name: 'Add it as a custom series' }).click();
+  await page.getByRole('button', { name: 'Add a custom series' }).click();
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Zephyr Quarterly');
+});
+
+test('offers a custom series under the results too', async ({ openApp }) => {
+  const page = await openApp({ path: '/search?query=Crimson' });
+  await expect(getResult(page, 'Crimson Ledger')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Add a custom series' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Crimson');
 });

@@ -171,7 +171,8 @@ test('the first +1 on a planned series starts it', async ({ openWithSeries }) =>
 test('a custom series is created from Library and opened', async ({ openApp, stack }) => {
   const page = await openApp({ path: '/library' });
 
-  await getButton(page, 'Add your own series').tap();
+  await getButton(page, 'Add a series').tap();
+  await getButton(page, 'Add a custom series').tap();
   await page.getByRole('textbox', { name: 'Title' }).fill('<b>Night</b> {{title}} Bus');
   await page.getByRole('radio', { name: 'Webtoon' }).tap();
   await page.getByRole('textbox', { name: 'Number of chapters' }).fill('40');
@@ -181,6 +182,29 @@ test('a custom series is created from Library and opened', async ({ openApp, sta
   await expect
     .poll(() => stack.db.selectFrom('customSeries').selectAll().execute())
     .toMatchObject([{ title: '<b>Night</b> {{title}} Bus', type: 'webtoon', chapterCount: 40 }]);
+});
+
+test('a removed custom series that is added again has its progress', async ({
+  createAccount,
+  openApp,
+}) => {
+  const seriesId = 'custom-a';
+  const account = await createAccount({
+    actions: [
+      addCustomSeries(seriesId, { title: 'Night Bus', type: null, chapterCount: null }),
+      logChapter(seriesId, 17),
+    ],
+  });
+  const page = await openApp({ account, path: `/series/${seriesId}` });
+  await getButton(page, 'Remove from library').tap();
+  await getButton(page, 'Remove').tap();
+  await expect(page.getByText('Removed Night Bus')).toBeVisible();
+  await page.goto('/search?query=night bus');
+
+  await getButton(page, 'Add a custom series').tap();
+  await getButton(page, 'Add to library').tap();
+
+  await expect(page.getByRole('button', { name: 'Ch. 17,' })).toBeVisible();
 });
 
 test('matching a custom series shows the catalogue series with the same progress', async ({

@@ -35,7 +35,8 @@ test('a screen reader removes an entry without a swipe', async () => {
 
 test('a custom series needs a title', async () => {
   await renderApp({ path: 'library' });
-  await pressButton('Add your own series');
+  await pressButton('Add a series');
+  await pressButton('Add a custom series');
 
   await pressButton('Add to library');
 

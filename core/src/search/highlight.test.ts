@@ -3,11 +3,11 @@ import { expect, test } from 'vitest';
 import { createNameKey } from './fold.ts';
 import { convertKeyRanges, splitHighlightedText } from './highlight.ts';
 
-test('a converted range covers the characters that fold to the key range', () => {
+test('a converted range covers the characters that fold to the key range', async () => {
   const graphemes = [...'aZ é’-ßİﬁ㈱탑ㄱㅏ𠮷😀', 'e\u0301', 'ｶﾞ', '탑'.normalize('NFD')];
   const names = fc.string({ unit: fc.constantFrom(...graphemes), minLength: 1 });
 
-  fc.assert(
+  await fc.assert(
     fc.property(names, fc.nat(), fc.nat(), (name, startSeed, lengthSeed) => {
       const key = createNameKey(name);
       fc.pre(key !== '');

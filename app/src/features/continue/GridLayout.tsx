@@ -4,7 +4,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { SPACING } from '../../ui/theme.ts';
+import { SPACING, useIsWideLayout } from '../../ui/theme.ts';
 import { useTabColumnCount } from '../../ui/use-tab-column-count.ts';
 import { BackFromHiatusRow } from '../hiatus/BackFromHiatusRow.tsx';
 import { CardItem } from './items/CardItem.tsx';
@@ -14,8 +14,8 @@ import { PinGrid } from './PinGrid.tsx';
 import { SectionLabel } from './SectionLabel.tsx';
 
 const GRIDS = {
-  mosaic: { Item: MosaicItem, gap: SPACING.xs, columnWidth: 140, minColumnCount: 3 },
-  cards: { Item: CardItem, gap: SPACING.md, columnWidth: 340, minColumnCount: 1 },
+  mosaic: { Item: MosaicItem, gap: SPACING.sm, columnWidth: 108, wideColumnWidth: 140 },
+  cards: { Item: CardItem, gap: SPACING.md, columnWidth: 340, wideColumnWidth: 340 },
 };
 
 export function GridLayout({
@@ -25,8 +25,8 @@ export function GridLayout({
   handlers,
 }: LayoutProps & { variant: keyof typeof GRIDS }) {
   const { t } = useTranslation();
-  const { Item, gap, columnWidth, minColumnCount } = GRIDS[variant];
-  const columnCount = Math.max(minColumnCount, useTabColumnCount(columnWidth));
+  const { Item, gap, columnWidth, wideColumnWidth } = GRIDS[variant];
+  const columnCount = useTabColumnCount(useIsWideLayout() ? wideColumnWidth : columnWidth);
   const listRef = useAnimatedRef<FlashListRef<string>>();
   useScrollToTop(listRef);
   const listPadding = SPACING.lg - gap / 2;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addCustomSeries } from '@tracker/core/library/actions/custom-series';
 import type { CustomSeriesDetails } from '@tracker/core/library/custom-series-form';
+import { findRemovedCustomSeries } from '@tracker/core/library/removed-custom-series';
 import { createCustomSeriesId } from '@tracker/core/sync/values';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
@@ -12,15 +13,16 @@ interface CustomSeriesSheetProps {
   onClose: () => void;
 }
 
-/** Creates a custom series, then opens it. */
+/** Creates a custom series, or restores a removed one with the same title, then opens it. */
 export function CustomSeriesSheet({ initialTitle = '', onClose }: CustomSeriesSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { services } = useRuntime();
+  const { services, library } = useRuntime();
   const { submitAction, saveError } = useSheetAction(onClose);
 
   const createSeries = (details: CustomSeriesDetails) => {
-    const seriesId = createCustomSeriesId(services.createId());
+    const removedSeries = findRemovedCustomSeries(library.getState(), details.title);
+    const seriesId = removedSeries?.id ?? createCustomSeriesId(services.createId());
     void submitAction(addCustomSeries(seriesId, details), {
       onCommit: () => navigation.navigate('SeriesDetail', { seriesId }),
     });

@@ -59,7 +59,11 @@ export function RankingList({ name, genre, notice }: RankingListProps) {
   const nextPageIndicator = ranking.nextPageError ? (
     <Button label={t('explore.loadMore')} variant="secondary" onPress={ranking.loadNextPage} />
   ) : (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.textMuted} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('common.loading')}
+      color={colors.textMuted}
+    />
   );
   return (
     <SeriesGrid

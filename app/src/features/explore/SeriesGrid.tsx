@@ -81,7 +81,7 @@ export function SeriesGridSkeleton() {
   const { t } = useTranslation();
   const tileCount = useIsWideLayout() ? 6 : 3;
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       <Skeleton style={styles.captionSkeleton} />
       <Skeleton style={styles.cardSkeleton} />
       <View style={styles.row}>

@@ -25,7 +25,11 @@ export function CatalogueWait({ flow, step }: { flow: ImportFlow; step: Catalogu
         })}
       >
         {step.isDownloading ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel={t('common.loading')}
+            color={colors.accent}
+          />
         ) : (
           <>
             <Button label={t('common.retry')} onPress={() => void flow.retryDownload(step)} />

@@ -1,47 +1,11 @@
-import { createSeriesDisplay } from '@tracker/core/library/series-display';
 import { isCustomSeriesId } from '@tracker/core/sync/values';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSeries } from '../../data/hooks/use-series.ts';
-import { Cover } from '../../ui/Cover.tsx';
-import { createStyles } from '../../ui/create-styles.ts';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
+import { CoverFan, type CoverFanProps } from '../series/CoverFan.tsx';
 
-const COVER_WIDTH = 88;
-/** Each cover's distance from the centre of the fan, front cover first. */
-const FAN_POSITIONS = [0, -1, 1, -2, 2];
-
-interface FanCoverProps {
-  seriesId: string;
-  title: string;
-  position: number;
-  zIndex: number;
-}
-
-function FanCover({ seriesId, title, position, zIndex }: FanCoverProps) {
-  const styles = useStyles();
-  const display = createSeriesDisplay(seriesId, { series: useSeries(seriesId) });
-  const distance = Math.abs(position);
-  const transform = [
-    { translateX: position * 46 },
-    { translateY: distance * distance * 3 },
-    { rotate: `${position * 7}deg` },
-    { scale: 1 - distance * 0.1 },
-  ];
-  return (
-    <Cover
-      series={{ ...display, title: display.title || title }}
-      width={COVER_WIDTH}
-      style={[styles.cover, { transform, zIndex }]}
-    />
-  );
-}
-
-interface ImportHeroProps {
-  seriesIds: readonly string[];
-  /** For the placeholder of a series that is not in the catalogue. */
-  getTitle: (seriesId: string) => string | undefined;
+interface ImportHeroProps extends CoverFanProps {
   title: string;
   subtitle: string;
   children?: ReactNode;
@@ -49,27 +13,13 @@ interface ImportHeroProps {
 
 /** A fan of covers over a headline. Catalogue series come first, because they have artwork. */
 export function ImportHero({ seriesIds, getTitle, title, subtitle, children }: ImportHeroProps) {
-  const styles = useStyles();
-  const fanIds = [
+  const orderedIds = [
     ...seriesIds.filter((id) => !isCustomSeriesId(id)),
     ...seriesIds.filter(isCustomSeriesId),
-  ].slice(0, FAN_POSITIONS.length);
-  const centeringOffset = fanIds.length % 2 === 0 ? 0.5 : 0;
+  ];
   return (
     <View style={styles.hero}>
-      {fanIds.length > 0 && (
-        <View style={styles.fan}>
-          {fanIds.map((id, index) => (
-            <FanCover
-              key={id}
-              seriesId={id}
-              title={getTitle(id) ?? ''}
-              position={(FAN_POSITIONS[index] ?? 0) + centeringOffset}
-              zIndex={fanIds.length - index}
-            />
-          ))}
-        </View>
-      )}
+      {orderedIds.length > 0 && <CoverFan seriesIds={orderedIds} getTitle={getTitle} />}
       <Text variant="title" role="heading" aria-level={2} align="center">
         {title}
       </Text>
@@ -81,7 +31,7 @@ export function ImportHero({ seriesIds, getTitle, title, subtitle, children }: I
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   hero: {
     width: '100%',
     maxWidth: 420,
@@ -89,7 +39,5 @@ const useStyles = createStyles((colors) => ({
     marginVertical: 'auto',
     gap: SPACING.xs,
   },
-  fan: { height: 148, alignItems: 'center' },
-  cover: { position: 'absolute', borderWidth: 2, borderColor: colors.background },
   content: { gap: SPACING.md, marginTop: SPACING.lg },
-}));
+});

@@ -5,7 +5,6 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../ui/theme.ts';
 import { useTabColumnCount } from '../../ui/use-tab-column-count.ts';
-import { HeldEntriesNotice } from '../import/HeldEntriesNotice.tsx';
 import { RemoveEntriesSheet } from './RemoveEntriesSheet.tsx';
 import { SwipeableEntryRow } from './SwipeableEntryRow.tsx';
 
@@ -17,6 +16,7 @@ interface LibraryListProps {
   viewKey: string;
   selectedIds: ReadonlySet<string> | null;
   onToggle: (seriesId: string) => void;
+  header: ReactElement | null;
   emptyState: ReactElement;
 }
 
@@ -25,6 +25,7 @@ export function LibraryList({
   viewKey,
   selectedIds,
   onToggle,
+  header,
   emptyState,
 }: LibraryListProps) {
   const columnCount = useTabColumnCount(COLUMN_WIDTH);
@@ -48,7 +49,7 @@ export function LibraryList({
             onRequestRemoval={setRowToRemove}
           />
         )}
-        ListHeaderComponent={HeldEntriesNotice}
+        ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -19,6 +19,7 @@ interface LibraryPickerSheetProps {
   /** Called for checked rows too. The sheet stays open until its parent unmounts it. */
   onSelect: (seriesId: string) => void;
   onClose: () => void;
+  footer?: ReactNode;
 }
 
 /** A searchable picker over the library, best rated first. */
@@ -27,6 +28,7 @@ export function LibraryPickerSheet({
   selectedIds,
   onSelect,
   onClose,
+  footer,
 }: LibraryPickerSheetProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -46,7 +48,7 @@ export function LibraryPickerSheet({
       />
     );
   return (
-    <Sheet title={title} layout="fill" onClose={onClose}>
+    <Sheet title={title} layout="fill" onClose={onClose} footer={footer}>
       <SearchField
         label={t('library.search')}
         value={query}

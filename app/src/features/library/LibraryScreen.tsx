@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   filterRowsByGenres,
   filterRowsByStatus,
@@ -21,7 +22,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { SPACING } from '../../ui/theme.ts';
-import { CustomSeriesSheet } from '../custom-series/CustomSeriesSheet.tsx';
+import { HeldEntriesNotice } from '../import/HeldEntriesNotice.tsx';
 import { STATUS_ICONS } from '../series/status-icons.ts';
 import { EmptyLibrary } from './EmptyLibrary.tsx';
 import { GenreFilterButton } from './GenreFilterButton.tsx';
@@ -37,16 +38,17 @@ const SORT_PREFERENCE: Preference<LibrarySort> = { key: 'library.sort', defaultV
 
 export function LibraryScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [sort, setSort] = usePreference(SORT_PREFERENCE);
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<ReadingStatus | null>(null);
   const [genres, setGenres] = useState<string[]>([]);
-  const [isAddingSeries, setIsAddingSeries] = useState(false);
   const { selectedIds, selectIds, toggleId, endSelection } = useSelection();
   const { isLoading, allRows, matchingRows } = useLibraryRows(sort, query);
 
   const genreRows = filterRowsByGenres(matchingRows, genres);
   const visibleRows = filterRowsByStatus(genreRows, status);
+  const isFiltered = genreRows.length < allRows.length;
   const selectedRows = selectedIds && allRows.filter(({ entry }) => selectedIds.has(entry.id));
   const areAllSelected = visibleRows.every(({ entry }) => selectedIds?.has(entry.id));
 
@@ -69,14 +71,14 @@ export function LibraryScreen() {
       )}
       <IconButton
         icon={Plus}
-        label={t('customSeries.add')}
-        onPress={() => setIsAddingSeries(true)}
+        label={t('library.addSeries')}
+        onPress={() => navigation.navigate('Search')}
       />
     </View>
   );
 
   const emptyState =
-    status && genreRows.length === allRows.length ? (
+    status && !isFiltered ? (
       <EmptyState
         icon={STATUS_ICONS[status]}
         title={t('library.emptyStatus.title')}
@@ -88,6 +90,12 @@ export function LibraryScreen() {
         title={t('library.noMatch.title')}
         message={t('library.noMatch.message')}
       >
+        {matchingRows.length === 0 && (
+          <Button
+            label={t('search.searchCatalogue')}
+            onPress={() => navigation.navigate('Search', { query })}
+          />
+        )}
         <Button label={t('library.noMatch.clear')} variant="secondary" onPress={clearFilters} />
       </EmptyState>
     );
@@ -145,12 +153,12 @@ export function LibraryScreen() {
             viewKey={JSON.stringify([sort, query, status, genres])}
             selectedIds={selectedIds}
             onToggle={toggleId}
+            header={isFiltered || selectedIds ? null : <HeldEntriesNotice />}
             emptyState={emptyState}
           />
         </>
       )}
       {selectedRows && <SelectionBar selectedRows={selectedRows} onCommit={endSelection} />}
-      {isAddingSeries && <CustomSeriesSheet onClose={() => setIsAddingSeries(false)} />}
     </Screen>
   );
 }

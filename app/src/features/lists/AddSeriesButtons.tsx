@@ -58,6 +58,7 @@ export function AddSeriesButtons({ listId, seriesIds }: AddSeriesButtonsProps) {
           selectedIds={seriesIds}
           onSelect={(seriesId) => void toggleSeries(seriesId)}
           onClose={closePicker}
+          footer={<Button label={t('common.done')} onPress={closePicker} />}
         />
       )}
       {openPicker === 'catalogue' && (

@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { CoverFan } from './CoverFan.tsx';
+import { ListArtwork } from './ListArtwork.tsx';
 import { useIsListReadOnly, useListSeriesIds } from './use-lists.ts';
 
 export function ListCard({ list, isShared }: { list: List; isShared: boolean }) {
@@ -30,7 +30,7 @@ export function ListCard({ list, isShared }: { list: List; isShared: boolean }) 
       style={styles.target}
     >
       <Card isFlush style={styles.card}>
-        <CoverFan seriesIds={seriesIds} />
+        <ListArtwork seriesIds={seriesIds} />
         <View style={styles.body}>
           <Text variant="heading" numberOfLines={2}>
             {list.name}

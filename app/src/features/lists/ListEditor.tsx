@@ -17,7 +17,7 @@ import { Text } from '../../ui/Text.tsx';
 import { SPACING, useIsWideLayout } from '../../ui/theme.ts';
 import { useOpenPaywall } from '../paywall/use-open-paywall.ts';
 import { AddSeriesButtons } from './AddSeriesButtons.tsx';
-import { CoverFan } from './CoverFan.tsx';
+import { ListArtwork } from './ListArtwork.tsx';
 import { ListHeaderActions } from './ListHeaderActions.tsx';
 import { SharingCard } from './SharingCard.tsx';
 import { SortableSeries } from './SortableSeries.tsx';
@@ -27,7 +27,7 @@ import { useIsListReadOnly, useListSeriesIds } from './use-lists.ts';
 function ListSummary({ list, seriesIds }: { list: List; seriesIds: readonly string[] }) {
   return (
     <Card isFlush>
-      <CoverFan seriesIds={seriesIds} />
+      {seriesIds.length > 0 && <ListArtwork seriesIds={seriesIds} />}
       <View style={styles.summary}>
         <Text variant="title" role="heading" aria-level={2}>
           {list.name}

@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING } from '../../ui/theme.ts';
+import { showErrorToast } from '../../ui/toast.tsx';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useOpenUrl } from '../../ui/use-open-url.ts';
 import type { ListSharingControls } from './use-list-sharing.ts';
@@ -45,7 +46,11 @@ function LinkRow({ url }: { url: string }) {
           icon={ShareIcon}
           label={t('lists.sharing.send')}
           variant="secondary"
-          onPress={() => void Share.share(shareContent)}
+          onPress={() =>
+            void Share.share(shareContent).catch(() =>
+              showErrorToast(t('lists.sharing.sendFailed')),
+            )
+          }
         />
       )}
     </View>

@@ -26,9 +26,16 @@ export function SortableSeries({ listId, seriesIds, isReadOnly, scrollRef }: Sor
   const runAction = useLibraryAction();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [optionsSeriesId, setOptionsSeriesId] = useState<string | null>(null);
+  const [failureCount, setFailureCount] = useState(0);
+  const savePosition = async (seriesId: string, index: number) => {
+    const outcome = await runAction(moveSeriesInList(listId, seriesId, index));
+    if (outcome !== 'committed') setFailureCount(failureCount + 1);
+  };
   return (
     <>
       <Sortable.Grid
+        // A remount discards the dropped order when it could not be saved.
+        key={failureCount}
         data={seriesIds.slice(0, visibleCount)}
         keyExtractor={(seriesId) => seriesId}
         renderItem={({ item, index }) => (
@@ -47,7 +54,7 @@ export function SortableSeries({ listId, seriesIds, isReadOnly, scrollRef }: Sor
         scrollableRef={scrollRef}
         onDragStart={playTapHaptic}
         onDragEnd={({ key, fromIndex, toIndex }) => {
-          if (toIndex !== fromIndex) void runAction(moveSeriesInList(listId, key, toIndex));
+          if (toIndex !== fromIndex) void savePosition(key, toIndex);
         }}
       />
       {seriesIds.length > visibleCount && (

@@ -29,7 +29,7 @@ export function AddSeriesButton({ series, style }: AddSeriesButtonProps) {
       style={[styles.target, style]}
     >
       <View style={[styles.mark, isOwned && styles.ownedMark]}>
-        <Icon icon={isOwned ? Check : Plus} size={18} color={isOwned ? 'onAccent' : 'text'} />
+        <Icon icon={isOwned ? Check : Plus} size={18} color={isOwned ? 'background' : 'text'} />
       </View>
     </Touchable>
   );
@@ -38,12 +38,12 @@ export function AddSeriesButton({ series, style }: AddSeriesButtonProps) {
 const useStyles = createStyles((colors) => ({
   target: { alignItems: 'center', justifyContent: 'center' },
   mark: {
-    width: 32,
-    height: 32,
+    width: 28,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.sm,
     backgroundColor: colors.surfaceRaised,
   },
-  ownedMark: { backgroundColor: colors.accent, transform: [{ rotate: '-6deg' }] },
+  ownedMark: { backgroundColor: colors.text },
 }));

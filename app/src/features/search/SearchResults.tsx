@@ -7,7 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -20,11 +20,11 @@ interface SearchResultsProps {
   queryText: string;
   renderResult: (result: SearchResult) => ReactElement;
   columnCount?: number;
-  /** Shown under "No series found". */
-  emptyAction?: ReactNode;
+  /** For a series that the catalogue lacks. Also under results, which may all be other series. */
+  fallbackAction?: ReactNode;
 }
 
-function ResultList({ queryText, renderResult, columnCount, emptyAction }: SearchResultsProps) {
+function ResultList({ queryText, renderResult, columnCount, fallbackAction }: SearchResultsProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { outcome, isPending, hasFailed, retrySearch } = useCatalogueSearch(queryText.trim());
@@ -53,7 +53,7 @@ function ResultList({ queryText, renderResult, columnCount, emptyAction }: Searc
           title={t('search.empty.title')}
           message={t('search.empty.message')}
         >
-          {emptyAction}
+          {fallbackAction}
         </ScrollingEmptyState>
       ) : (
         <FlashList
@@ -63,6 +63,7 @@ function ResultList({ queryText, renderResult, columnCount, emptyAction }: Searc
           numColumns={columnCount}
           keyExtractor={({ series }) => series.id}
           renderItem={({ item }) => renderResult(item)}
+          ListFooterComponent={<View style={styles.footer}>{fallbackAction}</View>}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
@@ -82,10 +83,13 @@ export function SearchResults(props: SearchResultsProps) {
       icon={Search}
       title={t('search.prompt.title')}
       message={t('search.prompt.message')}
-    />
+    >
+      {props.fallbackAction}
+    </ScrollingEmptyState>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  footer: { alignItems: 'center', padding: SPACING.lg },
 });

@@ -1,9 +1,11 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SearchResult } from '@tracker/core/api/search';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { RootStackParamList } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { BackButton, Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
@@ -23,11 +25,12 @@ function AddableResultRow({ result }: { result: SearchResult }) {
   );
 }
 
-export function SearchScreen() {
+export function SearchScreen({ route }: NativeStackScreenProps<RootStackParamList, 'Search'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const [queryText, setQueryText] = useState('');
+  // A link that repeats the parameter makes it an array.
+  const [queryText, setQueryText] = useState(String(route.params?.query ?? ''));
   const [isAddingCustomSeries, setIsAddingCustomSeries] = useState(false);
   return (
     <Screen>
@@ -45,9 +48,9 @@ export function SearchScreen() {
         queryText={queryText}
         columnCount={isWide ? 2 : 1}
         renderResult={(result) => <AddableResultRow result={result} />}
-        emptyAction={
+        fallbackAction={
           <Button
-            label={t('search.addCustom')}
+            label={t('customSeries.add')}
             icon={Plus}
             variant="secondary"
             onPress={() => setIsAddingCustomSeries(true)}

@@ -4,7 +4,7 @@ import { getChapter } from '@tracker/core/library/selectors';
 import type { SeriesDisplay } from '@tracker/core/library/series-display';
 import { MAX_CHAPTER } from '@tracker/core/limits';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -28,6 +28,7 @@ interface ChapterButtonProps {
   /** The drawn size; the touch target is never under 44 points. */
   size: number;
   onStep?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 function useStepChapter(seriesId: string, onStep?: () => void) {
@@ -46,7 +47,7 @@ function useStepChapter(seriesId: string, onStep?: () => void) {
   };
 }
 
-export function IncrementButton({ series, size, onStep }: ChapterButtonProps) {
+export function IncrementButton({ series, size, onStep, style }: ChapterButtonProps) {
   const { t } = useTranslation();
   const stepChapter = useStepChapter(series.id, onStep);
   const isDisabled = useLibrary((state) => getChapter(state, series.id) >= MAX_CHAPTER);
@@ -63,7 +64,7 @@ export function IncrementButton({ series, size, onStep }: ChapterButtonProps) {
       label={t('series.chapter.increment', { title: series.title })}
       disabled={isDisabled}
       onPress={handlePress}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <Animated.View style={pressStyle}>
         <Seal size={size} />
@@ -72,7 +73,7 @@ export function IncrementButton({ series, size, onStep }: ChapterButtonProps) {
   );
 }
 
-export function DecrementButton({ series, size, onStep }: ChapterButtonProps) {
+export function DecrementButton({ series, size, onStep, style }: ChapterButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const stepChapter = useStepChapter(series.id, onStep);
@@ -82,7 +83,7 @@ export function DecrementButton({ series, size, onStep }: ChapterButtonProps) {
       label={t('series.chapter.decrement', { title: series.title })}
       disabled={isDisabled}
       onPress={() => stepChapter(decrementChapter(series.id))}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <Svg aria-hidden width={size} height={size} viewBox="-10 -10 120 120">
         <Rect x={-10} y={-10} width={120} height={120} rx={30} fill={colors.surfaceRaised} />

@@ -2,8 +2,9 @@ import { logChapter } from '@tracker/core/library/actions/chapters';
 import { chapterInputSchema } from '@tracker/core/library/chapter-input';
 import type { SeriesDisplay } from '@tracker/core/library/series-display';
 import { MAX_CHAPTER } from '@tracker/core/limits';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useChapter } from '../../data/hooks/use-library.ts';
 import { useSheetAction } from '../../data/hooks/use-sheet-action.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -20,6 +21,10 @@ export function ChapterSheet({ series, onClose }: { series: SeriesDisplay; onClo
   const [showsErrors, setShowsErrors] = useState(false);
   const chapter = chapterInputSchema.safeParse(input).data;
 
+  // In a browser, a sheet that this one replaces restores the focus after `autoFocus` has run.
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => inputRef.current?.focus(), []);
+
   const saveChapter = () => {
     if (chapter === undefined) return setShowsErrors(true);
     if (chapter === currentChapter) return onClose();
@@ -34,6 +39,7 @@ export function ChapterSheet({ series, onClose }: { series: SeriesDisplay; onClo
       footer={<SaveFooter onSave={saveChapter} error={saveError} />}
     >
       <TextField
+        ref={inputRef}
         label={t('series.chapter.field')}
         value={input}
         onChangeText={setInput}

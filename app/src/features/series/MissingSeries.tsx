@@ -26,7 +26,7 @@ export function MissingSeries({ error, onRetry }: MissingSeriesProps) {
         message={t('series.missing.notFoundMessage')}
       >
         <Button
-          label={t('series.missing.search')}
+          label={t('search.searchCatalogue')}
           variant="secondary"
           onPress={() => navigation.navigate('Search')}
         />

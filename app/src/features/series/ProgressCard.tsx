@@ -29,6 +29,9 @@ import { useChangeStatus } from './use-change-status.ts';
 import { useFormatProgress } from './use-format-progress.ts';
 import { useOpenReadLink } from './use-open-read-link.ts';
 
+/** The longest label that fits between the buttons in the display face, at 320 points. */
+const LONG_PROGRESS_LENGTH = 'Ch. 100 / 100'.length;
+
 interface ProgressCardProps {
   series: SeriesDisplay;
   status: ReadingStatus | undefined;
@@ -47,6 +50,8 @@ export function ProgressCard({ series, status }: ProgressCardProps) {
 
   const { latestChapter } = series;
   const total = getChapterTotal(chapter, latestChapter);
+  const progressLabel = formatProgress(chapter, latestChapter);
+  const numberVariant = progressLabel.length > LONG_PROGRESS_LENGTH ? 'bodyStrong' : 'title';
   const unreadCount = countUnreadChapters(chapter, latestChapter);
   const suggestsCompletion = status && shouldSuggestCompletion(series, chapter, status);
   const idleCaption = isCaughtUp(chapter, latestChapter)
@@ -61,13 +66,13 @@ export function ProgressCard({ series, status }: ProgressCardProps) {
         <DecrementButton series={series} size={44} />
         <Touchable
           label={t('series.chapter.type', {
-            progress: formatProgress(chapter, latestChapter),
+            progress: progressLabel,
             caption,
           })}
           onPress={() => setIsTyping(true)}
           style={styles.number}
         >
-          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant={numberVariant} numberOfLines={1} adjustsFontSizeToFit>
             <Text variant="label" color="textMuted">
               {t('series.chapter.abbreviation')}{' '}
             </Text>

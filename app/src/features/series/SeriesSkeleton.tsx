@@ -9,6 +9,7 @@ export function SeriesSkeleton() {
   const insets = useSafeAreaInsets();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../data/hooks/use-runtime.ts';
 import { Button } from '../../ui/Button.tsx';
+import { ErrorMessage } from '../../ui/ErrorMessage.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { getSyncIcon, getSyncReason } from './sync-appearance.ts';
 
 const STATE_TONES = { saved: 'success', waiting: 'warning', attention: 'danger' } as const;
@@ -55,9 +55,7 @@ export function SyncStatusSheet({ onClose }: { onClose: () => void }) {
         message={t(`syncStatus.${reason}.message`)}
       />
       {retryState === 'failed' && reason !== 'saved' && (
-        <Text variant="caption" color="danger" role="alert">
-          {t('syncStatus.retryFailed')}
-        </Text>
+        <ErrorMessage variant="caption" message={t('syncStatus.retryFailed')} />
       )}
     </Sheet>
   );

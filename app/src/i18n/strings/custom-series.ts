@@ -2,10 +2,10 @@ import { defineStrings } from '../define-strings.ts';
 
 export const customSeries = defineStrings({
   en: {
-    add: 'Add your own series',
+    add: 'Add a custom series',
     addToLibrary: 'Add to library',
     edit: 'Edit details',
-    badge: 'Your own series',
+    badge: 'Custom series',
     titleField: 'Title',
     titleRequired: 'Enter a title.',
     typeField: 'Type (optional)',
@@ -24,10 +24,10 @@ export const customSeries = defineStrings({
     },
   },
   fr: {
-    add: 'Ajouter votre propre série',
+    add: 'Créer une série perso',
     addToLibrary: 'Ajouter à la bibliothèque',
     edit: 'Modifier la fiche',
-    badge: 'Série personnelle',
+    badge: 'Série perso',
     titleField: 'Titre',
     titleRequired: 'Saisissez un titre.',
     typeField: 'Type (facultatif)',

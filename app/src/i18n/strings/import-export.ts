@@ -107,7 +107,7 @@ export const importExport = defineStrings({
       title_one: '{{count, number}} imported series is on hold',
       title_other: '{{count, number}} imported series are on hold',
       message: {
-        free: 'The free plan has {{limit}} reading places.',
+        free: 'The free plan keeps {{limit}} series in Reading.',
         pro: 'With Pro there is room for everything you read.',
       },
       action: { free: 'Resume with Pro', pro: 'Move back to Reading' },
@@ -126,16 +126,16 @@ export const importExport = defineStrings({
       },
       backup: {
         title: 'Exporter une sauvegarde',
-        description: 'Tout, y compris notes, listes et historique',
+        description: 'Tout, y compris mémos, listes et historique',
       },
       csv: { title: 'Exporter vers un tableur', description: 'Votre bibliothèque au format CSV' },
       exportFailed:
         'L’export a échoué. Vérifiez l’espace libre sur votre appareil, puis réessayez.',
     },
     start: {
-      title: 'Apportez votre bibliothèque',
+      title: 'Importez votre bibliothèque',
       message:
-        'Chapitres, statuts, notes et commentaires vous suivent. Vous vérifiez tout avant d’enregistrer.',
+        'Chapitres, statuts, notes et mémos vous suivent. Vous vérifiez tout avant d’enregistrer.',
       chooseFile: 'Choisir un fichier',
       privacy: 'Votre fichier reste sur cet appareil.',
       sources: 'Fichiers acceptés',
@@ -154,7 +154,7 @@ export const importExport = defineStrings({
       kenmei: 'L’export CSV de votre tableau de bord',
       mangaupdates: 'Vos listes exportées, une à la fois',
       csv: 'Un CSV avec des colonnes comme Titre, Chapitre, Statut',
-      backup: 'Restaure aussi notes, listes et historique',
+      backup: 'Restaure aussi mémos, listes et historique',
     },
     paste: {
       title: 'Coller des notes',
@@ -185,7 +185,7 @@ export const importExport = defineStrings({
     ...importPreview.fr,
     backup: {
       date: 'Sauvegarde du {{date}}',
-      noteCount: 'Notes',
+      noteCount: 'Mémos',
       listCount: 'Listes',
       eventCount: 'Entrées d’historique',
       mergeTitle: 'Elle fusionne avec votre bibliothèque',
@@ -212,7 +212,7 @@ export const importExport = defineStrings({
       title_one: '{{count, number}} série importée est en pause',
       title_other: '{{count, number}} séries importées sont en pause',
       message: {
-        free: 'La version gratuite permet {{limit}} séries en cours.',
+        free: 'La formule gratuite permet {{limit}} séries en cours.',
         pro: 'Avec Pro, il y a de la place pour toutes vos lectures.',
       },
       action: { free: 'Reprendre avec Pro', pro: 'Remettre en cours' },

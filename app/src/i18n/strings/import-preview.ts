@@ -14,7 +14,7 @@ export const importPreview = defineStrings({
       heldTitle_one: '{{count, number}} series will go on hold',
       heldTitle_other: '{{count, number}} series will go on hold',
       heldMessage:
-        'The free plan has {{limit}} reading places, and your most recent reads get them. The rest keep their progress.',
+        'The free plan keeps {{limit}} series in Reading: the ones you read last. The rest keep their progress.',
       offerPro: 'Read them all with Pro',
       existingTitle_one: '{{count, number}} is already in your library',
       existingTitle_other: '{{count, number}} are already in your library',
@@ -42,7 +42,7 @@ export const importPreview = defineStrings({
     tab: {
       review: {
         label: 'To review',
-        hint: 'Tap the right cover. Any that you skip become custom series, which you can link later.',
+        hint: 'Tap the right cover. Any that you skip become custom series, which you can match later.',
       },
       matched: { label: 'Matched', hint: 'Found in the catalogue.' },
       custom: {
@@ -54,7 +54,7 @@ export const importPreview = defineStrings({
         label: 'Not imported',
         hint: 'Fix these and import again: nothing will be added twice.',
       },
-      warnings: { label: 'To check', hint: 'These are imported, but one detail needs a look.' },
+      warnings: { label: 'Warnings', hint: 'These are imported, but one detail needs a look.' },
     },
     row: {
       line: 'Line {{line}}',
@@ -83,7 +83,7 @@ export const importPreview = defineStrings({
       heldTitle_one: '{{count, number}} série sera mise en pause',
       heldTitle_other: '{{count, number}} séries seront mises en pause',
       heldMessage:
-        'La version gratuite permet {{limit}} séries en cours : priorité à vos lectures récentes. Les autres gardent leur progression.',
+        'La formule gratuite permet {{limit}} séries en cours : priorité à vos lectures récentes. Les autres gardent leur progression.',
       offerPro: 'Tout lire avec Pro',
       existingTitle_one: '{{count, number}} est déjà dans votre bibliothèque',
       existingTitle_other: '{{count, number}} sont déjà dans votre bibliothèque',

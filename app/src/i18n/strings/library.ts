@@ -3,6 +3,7 @@ import { defineStrings } from '../define-strings.ts';
 export const library = defineStrings({
   en: {
     search: 'Search your library',
+    addSeries: 'Add a series',
     allStatuses: 'All',
     rating: '{{rating}} out of 5',
     sort: {
@@ -56,7 +57,7 @@ export const library = defineStrings({
       question_other: 'Remove {{count, number}} series?',
       message_one: 'If you add it again, your chapter, rating and notes come back.',
       message_other: 'If you add one again, its chapter, rating and notes come back.',
-      customMessage: 'A series of your own isn’t in the catalogue, so only Undo brings it back.',
+      customMessage: 'To get a custom series back with its progress, add one with the same title.',
       confirm: 'Remove',
       done_one: 'Removed {{title}}',
       done_other: 'Removed {{count, number}} series',
@@ -64,6 +65,7 @@ export const library = defineStrings({
   },
   fr: {
     search: 'Chercher dans vos séries',
+    addSeries: 'Ajouter une série',
     allStatuses: 'Tout',
     rating: '{{rating}} sur 5',
     sort: {
@@ -88,7 +90,7 @@ export const library = defineStrings({
       title: 'Votre bibliothèque est vide',
       message: 'Ajoutez vos lectures, ou récupérez votre liste depuis une autre application.',
       pickerMessage: 'Ajoutez des séries depuis Explorer, puis choisissez-les ici.',
-      import: 'Importer une liste',
+      import: 'Importer mes séries',
     },
     emptyStatus: {
       title: 'Rien pour l’instant',
@@ -119,7 +121,7 @@ export const library = defineStrings({
       message_other:
         'Si vous en rajoutez une, vous retrouverez son chapitre, sa note et ses mémos.',
       customMessage:
-        'Une série personnelle ne figure pas au catalogue : une fois le délai d’annulation passé, vous ne pourrez plus la retrouver.',
+        'Pour retrouver une série perso et sa progression, recréez-la sous le même titre.',
       confirm: 'Retirer',
       done_one: 'Série retirée : {{title}}',
       done_other: '{{count, number}} séries retirées',

@@ -53,6 +53,7 @@ export const lists = defineStrings({
       share: 'Share link',
       copy: 'Copy link',
       send: 'Send link',
+      sendFailed: 'The link could not be sent. Use Copy link.',
       open: 'Open the public page',
       copied: 'Link copied',
       copyFailed: 'The link is ready but was not copied. Use Copy link.',
@@ -93,7 +94,8 @@ export const lists = defineStrings({
     newList: 'Nouvelle liste',
     empty: {
       title: 'Aucune liste pour l’instant',
-      message: 'Réunissez les séries que vous recommandez sans cesse, et partagez-les d’un lien.',
+      message:
+        'Réunissez les séries que vous recommandez sans cesse, et partagez-les avec un simple lien.',
     },
     freeUsage: 'Listes gratuites utilisées : {{usedCount}} sur {{maxCount}}',
     shared: 'Partagée',
@@ -117,9 +119,9 @@ export const lists = defineStrings({
       message: 'Elle a été supprimée, ou n’est pas encore arrivée sur cet appareil.',
     },
     series: {
-      fromLibrary: 'Ajouter de ma bibliothèque',
+      fromLibrary: 'Choisir parmi mes séries',
       fromCatalogue: 'Chercher une série',
-      emptyTitle: 'Encore rien ici',
+      emptyTitle: 'Rien pour l’instant',
       emptyMessage: 'Ajoutez des séries de votre bibliothèque ou du catalogue, puis classez-les.',
       showMore: 'Afficher la suite',
       options: 'Options pour {{title}}',
@@ -133,12 +135,13 @@ export const lists = defineStrings({
     sharing: {
       privateTitle: 'Partager cette liste',
       privateMessage:
-        'Le lien montre son nom, sa description, ses séries et votre nom affiché. Jamais votre progression ni vos notes.',
+        'Le lien montre son nom, sa description, ses séries et votre nom affiché. Jamais votre progression ni vos mémos.',
       sharedTitle: 'Visible par toute personne ayant le lien',
       pausedTitle: 'Le lien est suspendu',
       share: 'Partager le lien',
       copy: 'Copier le lien',
       send: 'Envoyer le lien',
+      sendFailed: 'Impossible d’envoyer le lien. Utilisez Copier le lien.',
       open: 'Ouvrir la page publique',
       copied: 'Lien copié',
       copyFailed: 'Le lien est prêt, mais n’a pas été copié. Utilisez Copier le lien.',
@@ -147,8 +150,7 @@ export const lists = defineStrings({
       stopMessage:
         'Son lien cesse aussitôt de fonctionner. Un nouveau partage créera un autre lien.',
       stopped: 'Cette liste est de nouveau privée',
-      customSeriesNotice:
-        'Le titre d’une série personnalisée apparaît sur la page d’une liste partagée.',
+      customSeriesNotice: 'Le titre d’une série perso apparaît sur la page d’une liste partagée.',
       refusals: {
         name_refused:
           'Le nom de la liste contient un mot que nous ne pouvons pas publier. Modifiez-le pour la partager.',
@@ -157,7 +159,7 @@ export const lists = defineStrings({
         display_name_refused:
           'Votre nom affiché contient un mot que nous ne pouvons pas publier. Changez-le dans les Réglages pour partager la liste.',
         custom_series_refused:
-          'Le titre d’une série personnalisée contient un mot que nous ne pouvons pas publier. Renommez-la ou retirez-la pour partager la liste.',
+          'Le titre d’une série perso contient un mot que nous ne pouvons pas publier. Renommez-la ou retirez-la pour partager la liste.',
         sharing_banned: 'L’équipe de modération a désactivé le partage pour ce compte.',
         list_taken_down:
           'L’équipe de modération a retiré cette liste. Elle ne peut plus être partagée.',

@@ -13,7 +13,7 @@ export const search = defineStrings({
       message: 'We can’t reach the server, so these come from the catalogue on this device.',
     },
     empty: { title: 'No series found', message: 'Try another of its names, or fewer words.' },
-    addCustom: 'Add it as a custom series',
+    searchCatalogue: 'Search the catalogue',
     failed: 'The search didn’t work',
     add: 'Add {{title}} to your library',
     added: '{{title}} added to Plan to read',
@@ -22,7 +22,7 @@ export const search = defineStrings({
   fr: {
     label: 'Rechercher une série',
     prompt: {
-      title: 'Peu importe le titre',
+      title: 'Tous les titres fonctionnent',
       message:
         'Saisissez au moins deux lettres : titre français, anglais, original, ou simples initiales. Les fautes de frappe sont permises.',
     },
@@ -34,10 +34,10 @@ export const search = defineStrings({
       title: 'Aucune série trouvée',
       message: 'Essayez un autre de ses titres, ou moins de mots.',
     },
-    addCustom: 'Créer une série personnalisée',
+    searchCatalogue: 'Chercher dans le catalogue',
     failed: 'La recherche a échoué',
     add: 'Ajouter {{title}} à votre bibliothèque',
-    added: '{{title}} ajoutée à vos séries à lire',
+    added: 'Série ajoutée à « À lire » : {{title}}',
     owned: 'Dans votre bibliothèque : {{title}}',
   },
 });

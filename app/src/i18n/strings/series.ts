@@ -121,7 +121,6 @@ export const series = defineStrings({
       title: 'This series isn’t on your device yet',
       notFoundTitle: 'Series not found',
       notFoundMessage: 'It isn’t in the catalogue, or is no longer listed.',
-      search: 'Search the catalogue',
     },
   },
   fr: {
@@ -248,7 +247,6 @@ export const series = defineStrings({
       title: 'Cette série n’est pas encore sur votre appareil',
       notFoundTitle: 'Série introuvable',
       notFoundMessage: 'Elle ne figure pas, ou plus, au catalogue.',
-      search: 'Chercher dans le catalogue',
     },
   },
 });

@@ -50,6 +50,7 @@ export function ShelfItem({ seriesId, handlers, isDraggable }: ItemProps) {
         seriesId={seriesId}
         unreadCount={unreadCount}
         suggestsCompletion={suggestsCompletion}
+        isCompact
       />
     </View>
   );
