@@ -8,8 +8,6 @@ export interface Preference<Value> {
   defaultValue: Value;
 }
 
-export type Preferences = Awaited<ReturnType<typeof openPreferences>>;
-
 export async function openPreferences({ database, enqueueTask }: Connection) {
   const rows = await database.getAllAsync<{ key: string; value: string }>(
     'SELECT key, value FROM preferences',
