@@ -28,6 +28,8 @@ function callRoute({ method, url }, { headers, cookies }, { body = {}, parameter
   return stack.app.inject({
     method,
     url: fillPathParameters(url, (name) => parameters[name] ?? '1'),
+    // Search checks the credential in its handler, which an invalid query does not reach.
+    query: { q: 'tower' },
     headers,
     cookies,
     body,

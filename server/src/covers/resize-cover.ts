@@ -6,6 +6,8 @@ const HEIGHT_TO_WIDTH_RATIO = 3 / 2;
 
 // Each image is processed once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
+// With MALLOC_ARENA_MAX set, the default is a thread and its buffers for each core.
+sharp.concurrency(1);
 
 /** Encodes `original` as WebP, cropped to the 2:3 box of `size` and never enlarged. */
 export function resizeCover(original: Buffer, size: CoverSize): Promise<Buffer> {
