@@ -2,11 +2,12 @@ import { ACCOUNT_ROW_LIMITS } from '@tracker/core/limits';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createReader } from '../../../test/support/reader.ts';
 import { startTestStack } from '../../../test/support/stack.ts';
+import { lockUser } from '../database/lock-user.ts';
 
 let stack;
 let reader;
 beforeAll(async () => {
-  stack = await startTestStack();
+  stack = await startTestStack({ settings: { LOG_LEVEL: 'silent' } });
 });
 beforeEach(async () => {
   reader = await createReader(stack);
@@ -110,6 +111,15 @@ test('concurrent requests of one account all take effect', async () => {
   );
 
   expect((await pullAll()).entries).toHaveLength(40);
+});
+
+test('a write to an account that stays locked answers 503', async () => {
+  const response = await stack.db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, reader.userId);
+    return reader.sendRequest('POST', '/v1/sync', { changes: { entries: buildEntries(1, 1) } });
+  });
+
+  expect(response.statusCode).toBe(503);
 });
 
 test('pages deliver every row exactly once', async () => {
