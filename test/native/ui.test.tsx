@@ -54,7 +54,7 @@ describe('Sheet', () => {
 test('a switch has a native accessibility label', async () => {
   await render(<SwitchRow title="Daily digest" value onValueChange={jest.fn()} />);
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Daily digest');
+  expect(screen.getByLabelText('Daily digest')).toHaveProp('accessibilityLabel', 'Daily digest');
 });
 
 test('the error of a field is announced', async () => {

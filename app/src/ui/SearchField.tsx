@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from './create-styles.ts';
@@ -23,10 +23,16 @@ export function SearchField({ label, placeholder, style, ...props }: SearchField
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const clearText = () => {
+    props.onChangeText('');
+    inputRef.current?.focus();
+  };
   return (
     <View style={[styles.field, isFocused && styles.focused, style]}>
       <Icon icon={Search} color="textMuted" size={18} />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={label}
         placeholder={placeholder ?? label}
@@ -41,9 +47,7 @@ export function SearchField({ label, placeholder, style, ...props }: SearchField
         style={styles.input}
         {...props}
       />
-      {props.value !== '' && (
-        <IconButton icon={X} label={t('common.clear')} onPress={() => props.onChangeText('')} />
-      )}
+      {props.value !== '' && <IconButton icon={X} label={t('common.clear')} onPress={clearText} />}
     </View>
   );
 }

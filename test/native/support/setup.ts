@@ -37,6 +37,8 @@ const IGNORED_LOGS = [
   /animatedRef is not initialized in useScrollOffset/,
   // React Navigation sets state from a timer after each tab change.
   /not wrapped in act.*BottomTabView/s,
+  // The spring of react-native-toast-message sets state on every frame.
+  /not wrapped in act.*Animated\(View\)/s,
 ];
 for (const level of ['warn', 'error']) {
   const writeLog = console[level];
