@@ -6,6 +6,7 @@ import type { SqlDatabase } from '../../platform/sql-database.ts';
 import { openConnection, runTransaction, type TaskQueue } from '../sqlite/connection.ts';
 import { readFeedState, writeFeedState, type FeedState } from './feed-state.ts';
 import { CATALOGUE_MIGRATIONS } from './migrations.ts';
+import { createNameKeyIndex } from './name-index.ts';
 import {
   countVisibleSeries,
   selectObsoleteSeries,
@@ -16,7 +17,7 @@ import {
 
 // Indexing runs on the UI's thread, and in a browser both database files share one worker.
 const WRITE_BATCH_SIZE = 50;
-// Holds the name index, whose pages each batch writes in random order.
+// Holds the name table, which each offline search scans.
 const PAGE_CACHE_KIB = 12_000;
 
 export type Catalogue = Awaited<ReturnType<typeof openCatalogue>>;
@@ -73,7 +74,10 @@ export async function openCatalogue(database: SqlDatabase) {
     const generation = page.reset ? previous.generation + 1 : previous.generation;
     await writeSeries(page.series, { generation, isFromFeed: true });
     const hasWholeFeed = !page.hasMore && !page.isFilling;
-    if (hasWholeFeed) await hideObsoleteSeries(generation);
+    if (hasWholeFeed) {
+      await hideObsoleteSeries(generation);
+      await enqueueTask(() => createNameKeyIndex(database));
+    }
 
     const state: FeedState = {
       cursor: page.cursor,

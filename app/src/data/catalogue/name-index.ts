@@ -17,7 +17,6 @@ export const NAME_INDEX_SCHEMA = `
     name TEXT NOT NULL,
     PRIMARY KEY (series_id, name_index)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX series_names_by_key ON series_names (key);
   CREATE TABLE series_figures (
     series_id INTEGER PRIMARY KEY,
     followers INTEGER NOT NULL,
@@ -25,6 +24,11 @@ export const NAME_INDEX_SCHEMA = `
     genres TEXT NOT NULL
   ) STRICT;
 `;
+
+/** Built after the first download: maintained during it, each name would rewrite a random page. */
+export function createNameKeyIndex(database: SqlDatabase): Promise<void> {
+  return database.execAsync('CREATE INDEX IF NOT EXISTS series_names_by_key ON series_names (key)');
+}
 
 export async function removeSeriesNames(database: SqlDatabase, seriesIds: readonly string[]) {
   for (const table of ['series_names', 'series_figures']) {
