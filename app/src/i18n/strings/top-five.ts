@@ -31,7 +31,7 @@ export const topFive = defineStrings({
   fr: {
     title: 'Mon top 5',
     emptyHint: 'Choisissez vos favoris',
-    reorderHint: 'Maintenez pour déplacer',
+    reorderHint: 'Maintenez pour trier',
     fillSlot: 'Choisir votre n° {{rank}}',
     filledSlot: 'N° {{rank}} : {{title}}',
     moveUp: 'Monter',
