@@ -51,12 +51,25 @@ const UNTRANSLATED_PATTERN = new RegExp(
   'g',
 );
 
+/** Runs in the page. A screen clips its content, so that overflow does not widen the body. */
+function listTextsBeyondViewport() {
+  const isInHorizontalScroller = (element) =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      isInHorizontalScroller(element.parentElement));
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .filter((text) => text.getBoundingClientRect().right > window.innerWidth)
+    .filter((text) => !isInHorizontalScroller(text))
+    .map((text) => text.textContent);
+}
+
 async function inspectScreen(page) {
   const accessibleText = await page.locator('body').ariaSnapshot();
   return {
     violations: await listSeriousViolations(page),
     untranslatedKeys: accessibleText.match(UNTRANSLATED_PATTERN) ?? [],
     overflowWidth: await page.evaluate(() => document.body.scrollWidth - window.innerWidth),
+    clippedTexts: await page.evaluate(listTextsBeyondViewport),
   };
 }
 
@@ -80,7 +93,7 @@ for (const [name, { language, options }] of Object.entries(VARIANTS)) {
 
       expect
         .soft(await inspectScreen(page), path)
-        .toEqual({ violations: [], untranslatedKeys: [], overflowWidth: 0 });
+        .toEqual({ violations: [], untranslatedKeys: [], overflowWidth: 0, clippedTexts: [] });
     }
   });
 }

@@ -80,6 +80,16 @@ test('the cover chosen in the review is imported and synced', async ({
     .toBe(4);
 });
 
+test('the footer counts a row to review until it is answered', async ({ openApp }) => {
+  const page = await openApp({ path: '/import' });
+  await chooseFile(page, MAL_XML);
+  await expect(page.getByText('1 series left to review')).toBeInViewport();
+
+  await page.getByRole('radio', { name: 'Quiet Harbour' }).click();
+
+  await expect(page.getByText('left to review')).toBeHidden();
+});
+
 test('an unmatched row can be linked through a search', async ({ openApp }) => {
   const page = await openApp({ path: '/import' });
   await chooseFile(page, MAL_XML);

@@ -20,6 +20,9 @@ export function PreviewFooter({ step, preview, onConfirm }: PreviewFooterProps) 
   const insets = useSafeAreaInsets();
   const { refused, questions } = step.analysis;
   const changedCount = preview.addedCount + preview.updatedCount;
+  const unreviewedCount = preview.rows.filter(
+    ({ outcome, index }) => outcome === 'review' && !step.choices.has(index),
+  ).length;
   const needsListChoice =
     step.list.format === 'mangaupdates' && questions.status && !step.options.defaultStatus;
 
@@ -31,6 +34,11 @@ export function PreviewFooter({ step, preview, onConfirm }: PreviewFooterProps) 
 
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      {unreviewedCount > 0 && (
+        <Text variant="label" color="warning" align="center">
+          {t('importExport.preview.unreviewed', { count: unreviewedCount })}
+        </Text>
+      )}
       {refused.length > 0 && (
         <Text variant="label" color="warning" align="center">
           {t('importExport.preview.refused', { count: refused.length })}

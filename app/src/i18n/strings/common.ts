@@ -73,7 +73,7 @@ export const common = defineStrings({
     close: 'Fermer',
     delete: 'Supprimer',
     dismiss: 'Masquer',
-    done: 'Terminé',
+    done: 'OK',
     loading: 'Chargement',
     retry: 'Réessayer',
     save: 'Enregistrer',

@@ -24,10 +24,10 @@ export const customSeries = defineStrings({
     },
   },
   fr: {
-    add: 'Créer une série perso',
+    add: 'Créer une série personnelle',
     addToLibrary: 'Ajouter à la bibliothèque',
     edit: 'Modifier la fiche',
-    badge: 'Série perso',
+    badge: 'Série personnelle',
     titleField: 'Titre',
     titleRequired: 'Saisissez un titre.',
     typeField: 'Type (facultatif)',

@@ -90,7 +90,7 @@ export const library = defineStrings({
       title: 'Votre bibliothèque est vide',
       message: 'Ajoutez vos lectures, ou récupérez votre liste depuis une autre application.',
       pickerMessage: 'Ajoutez des séries depuis Explorer, puis choisissez-les ici.',
-      import: 'Importer mes séries',
+      import: 'Importer une bibliothèque',
     },
     emptyStatus: {
       title: 'Rien pour l’instant',
@@ -121,7 +121,7 @@ export const library = defineStrings({
       message_other:
         'Si vous en rajoutez une, vous retrouverez son chapitre, sa note et ses mémos.',
       customMessage:
-        'Pour retrouver une série perso et sa progression, recréez-la sous le même titre.',
+        'Pour retrouver une série personnelle et sa progression, recréez-la sous le même titre.',
       confirm: 'Retirer',
       done_one: 'Série retirée : {{title}}',
       done_other: '{{count, number}} séries retirées',

@@ -119,7 +119,7 @@ export const lists = defineStrings({
       message: 'Elle a été supprimée, ou n’est pas encore arrivée sur cet appareil.',
     },
     series: {
-      fromLibrary: 'Choisir parmi mes séries',
+      fromLibrary: 'Choisir dans vos séries',
       fromCatalogue: 'Chercher une série',
       emptyTitle: 'Rien pour l’instant',
       emptyMessage: 'Ajoutez des séries de votre bibliothèque ou du catalogue, puis classez-les.',
@@ -150,7 +150,8 @@ export const lists = defineStrings({
       stopMessage:
         'Son lien cesse aussitôt de fonctionner. Un nouveau partage créera un autre lien.',
       stopped: 'Cette liste est de nouveau privée',
-      customSeriesNotice: 'Le titre d’une série perso apparaît sur la page d’une liste partagée.',
+      customSeriesNotice:
+        'Le titre d’une série personnelle apparaît sur la page d’une liste partagée.',
       refusals: {
         name_refused:
           'Le nom de la liste contient un mot que nous ne pouvons pas publier. Modifiez-le pour la partager.',
@@ -159,7 +160,7 @@ export const lists = defineStrings({
         display_name_refused:
           'Votre nom affiché contient un mot que nous ne pouvons pas publier. Changez-le dans les Réglages pour partager la liste.',
         custom_series_refused:
-          'Le titre d’une série perso contient un mot que nous ne pouvons pas publier. Renommez-la ou retirez-la pour partager la liste.',
+          'Le titre d’une série personnelle contient un mot que nous ne pouvons pas publier. Renommez-la ou retirez-la pour partager la liste.',
         sharing_banned: 'L’équipe de modération a désactivé le partage pour ce compte.',
         list_taken_down:
           'L’équipe de modération a retiré cette liste. Elle ne peut plus être partagée.',
