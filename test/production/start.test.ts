@@ -1,4 +1,6 @@
 import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { incrementChapter } from '@tracker/core/library/actions/chapters';
 import { getChapter } from '@tracker/core/library/selectors';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -121,6 +123,17 @@ test('npm run dev explains a missing PostgreSQL in two lines', async () => {
 
 test('SIGTERM shuts the server down cleanly', async () => {
   expect(await (await startProductionServer(stack)).stop('SIGTERM')).toBe(0);
+});
+
+test('an open connection does not prevent a clean shutdown', async () => {
+  const { port, stop } = await startProductionServer(stack);
+  const socket = connect(port, '127.0.0.1');
+  socket.write(
+    'POST /v1/sessions HTTP/1.1\r\nHost: localhost\r\nExpect: 100-continue\r\nContent-Type: application/json\r\nContent-Length: 2\r\n\r\n',
+  );
+  await once(socket, 'data');
+
+  expect(await stop('SIGTERM')).toBe(0);
 });
 
 test('a token of one process is accepted by another', async () => {

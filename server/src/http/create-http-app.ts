@@ -3,6 +3,7 @@ import formBody from '@fastify/formbody';
 import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from '../config.ts';
+import { drainConnections } from './drain-connections.ts';
 import { HttpError, sendJsonError } from './errors.ts';
 import { createLoggerOptions, logResponse } from './logging.ts';
 import { registerOpenApi } from './openapi.ts';
@@ -29,6 +30,7 @@ export async function createHttpApp(config: Config) {
   );
 
   app.addHook('onRequest', setSecurityHeaders);
+  app.addHook('preClose', async () => drainConnections(app.server));
   app.addHook('onResponse', logResponse);
   await app.register(cors, {
     origin: config.CORS_ORIGINS,
