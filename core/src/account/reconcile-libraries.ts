@@ -121,7 +121,9 @@ function overrideRedirectedRemovals(reconciliation: Reconciliation): void {
   const libraries = [reconciliation.winner, reconciliation.loser];
   const targetIds = new Set(libraries.flatMap((state) => [...state.redirectSources.keys()]));
   for (const targetId of targetIds) {
-    const linkedIds = [...new Set(libraries.flatMap((state) => listLinkedSeriesIds(state, targetId)))];
+    const linkedIds = [
+      ...new Set(libraries.flatMap((state) => listLinkedSeriesIds(state, targetId))),
+    ];
     const isKept = libraries.some((state) => linkedIds.some((id) => findEntry(state, id)));
     if (!isKept) continue;
     for (const id of linkedIds) overrideRecord(reconciliation, 'entries', id, { removed: false });

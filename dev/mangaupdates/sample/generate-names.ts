@@ -6,7 +6,18 @@ import type { Theme } from './themes.ts';
 const AUTHOR_NAMES: Record<SeriesType, { first: string[]; second: string[] }> = {
   manhwa: {
     first: ['Kim', 'Lee', 'Park', 'Choi', 'Jung', 'Kang', 'Yoon', 'Han', 'Seo', 'Baek', 'Ryu'],
-    second: ['Haneul', 'Doyun', 'Seoa', 'Jiho', 'Yuna', 'Taeri', 'Minjae', 'Sora', 'Eunho', 'Dabin'],
+    second: [
+      'Haneul',
+      'Doyun',
+      'Seoa',
+      'Jiho',
+      'Yuna',
+      'Taeri',
+      'Minjae',
+      'Sora',
+      'Eunho',
+      'Dabin',
+    ],
   },
   manhua: {
     first: ['Li', 'Wang', 'Zhang', 'Chen', 'Lin', 'Zhao', 'Shen', 'Tang', 'Gu', 'Mo', 'Bai'],

@@ -10,7 +10,9 @@ export interface CatalogueServices {
 export function createCatalogueServices(config: Config): CatalogueServices {
   return {
     mangaUpdates: createMangaUpdatesClient({
- baseUrl: config.MANGAUPDATES_URL, requestIntervalMs: config.MANGAUPDATES_REQUEST_INTERVAL_MS }),
+      baseUrl: config.MANGAUPDATES_URL,
+      requestIntervalMs: config.MANGAUPDATES_REQUEST_INTERVAL_MS,
+    }),
     coverCache: createCoverCache({
       directory: config.COVER_DIRECTORY,
       allowedOrigins: config.COVER_ORIGINS,

@@ -100,7 +100,11 @@ export function AccountCard() {
         <ListRow
           icon={KeyRound}
           title={t('account.recoveryCode.title')}
-          description={codeCreatedAt === null ? t('account.recoveryCode.missing') : t('account.recoveryCode.createdOn', { date: formatDate(codeCreatedAt) })}
+          description={
+            codeCreatedAt === null
+              ? t('account.recoveryCode.missing')
+              : t('account.recoveryCode.createdOn', { date: formatDate(codeCreatedAt) })
+          }
           accessory={codeCreatedAt === null ? undefined : DONE_ICON}
           onPress={() => setSheet({ name: 'recoveryCode' })}
         />

@@ -31,7 +31,11 @@ function EditSheet({ series, onClose }: SheetProps) {
   return (
     <CustomSeriesForm
       title={t('customSeries.edit')}
-      initialDetails={{ title: series.title, type: series.type, chapterCount: series.latestChapter }}
+      initialDetails={{
+        title: series.title,
+        type: series.type,
+        chapterCount: series.latestChapter,
+      }}
       saveError={saveError}
       onSave={(details) => void submitAction(updateCustomSeries(series.id, details))}
       onClose={onClose}

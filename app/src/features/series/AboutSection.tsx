@@ -79,7 +79,9 @@ export function AboutSection({ series, shownTitle }: { series: Series; shownTitl
         <Figure
           icon={Star}
           value={series.avgRating === null ? '–' : formatRating(series.avgRating)}
-          caption={t(`series.about.rating.${series.avgRating === null ? 'none' : series.ratingOrigin}`)}
+          caption={t(
+            `series.about.rating.${series.avgRating === null ? 'none' : series.ratingOrigin}`,
+          )}
         />
         <Figure
           icon={Users}

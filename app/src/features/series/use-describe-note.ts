@@ -9,5 +9,8 @@ export function useDescribeNote() {
   return ({ chapter, createdAt }: Note) =>
     chapter === null
       ? formatDate(createdAt)
-      : t('series.pause.stoppedAt', { chapter: formatChapter(chapter), date: formatDate(createdAt) });
+      : t('series.pause.stoppedAt', {
+          chapter: formatChapter(chapter),
+          date: formatDate(createdAt),
+        });
 }
