@@ -11,7 +11,7 @@ export interface SyncAccount {
   epoch: string;
   syncVersion: number;
   rowCounts: Partial<Record<RowKind, number>>;
-  proExpiresAt: Date | null;
+  proExpiresAt: number | null;
   activeCredentialIds: string[];
 }
 
@@ -37,14 +37,17 @@ function buildLookup(kind: TableKind, index: number): string {
 
 const getStatement = defineStatement<TableKind>(
   'sync-read',
-  (kinds) => `
+  // One JSON column, because node-postgres describes and parses each column on each call.
+  (kinds) => `select row_to_json(snapshot) as snapshot from (
     select id as "userId", sync_version as "syncVersion", row_counts as "rowCounts",
-      pro_expires_at as "proExpiresAt", (select epoch from server_state limit 1),
+      round(extract(epoch from pro_expires_at) * 1000) as "proExpiresAt",
+      (select epoch from server_state limit 1),
       array(
         select id from credentials where user_id = $1 and revoked_at is null
       ) as "activeCredentialIds"
       ${kinds.map(buildLookup).join('')}
-    from users where id = $1`,
+    from users where id = $1
+  ) as snapshot`,
 );
 
 function listRequestedIds(incoming: ChangeSet): Map<TableKind, string[]> {
@@ -72,7 +75,11 @@ export async function readStoredRows(
 ): Promise<{ account: SyncAccount; stored: StoredRows } | null> {
   const idsByKind = listRequestedIds(incoming);
   const statement = getStatement([...idsByKind.keys()]);
-  const [row] = await runStatement<ResultRow>(statement, [userId, ...idsByKind.values()]);
+  const [result] = await runStatement<{ snapshot: ResultRow }>(statement, [
+    userId,
+    ...idsByKind.values(),
+  ]);
+  const row = result?.snapshot;
   if (!row) return null;
 
   const stored: StoredRows = {

@@ -69,7 +69,7 @@ export async function syncAccount(
       ? await readChanges(createPoolRunner(context.pool), userId, afterVersion, lastVersion)
       : {};
 
-  const proExpiresAt = account.proExpiresAt?.getTime() ?? null;
+  const { proExpiresAt } = account;
   return {
     cursor: { userId, epoch: account.epoch, version: lastVersion },
     reset,
