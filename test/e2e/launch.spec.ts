@@ -33,3 +33,18 @@ test('a French device opens in French', async ({ openApp }) => {
 
   await expect(page.getByRole('tab', { name: 'Bibliothèque' })).toBeVisible();
 });
+
+test('a reload during a long SQLite statement opens the library', async ({ openApp }) => {
+  const page = await openApp();
+  await expect(page.getByRole('tab', { name: 'Continue' })).toBeVisible();
+  await page.workers()[0].evaluate(() => {
+    setTimeout(() => {
+      const endTime = Date.now() + 10_000;
+      while (Date.now() < endTime);
+    });
+  });
+
+  await page.reload({ waitUntil: 'commit' });
+
+  await expect(page.getByRole('tab', { name: 'Continue' })).toBeVisible();
+});

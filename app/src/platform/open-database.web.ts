@@ -4,6 +4,7 @@ import { DatabaseLockedError, type SqlDatabase } from './sql-database.ts';
 
 // After a reload, the previous page may still hold the lock for a moment.
 const LOCK_TIMEOUT_MS = 1_500;
+const RELOAD_DELAY_MS = 500;
 
 let hasLock = false;
 
@@ -20,9 +21,19 @@ function acquireTabLock(): Promise<void> {
   });
 }
 
+/**
+ * The worker of the previous page keeps the files open until its statement ends. expo-sqlite
+ * cannot initialize a second time in one page, so the retry is a reload.
+ */
+function reloadIfFilesAreBusy(error: unknown): Promise<never> {
+  if (!String(error).includes('NoModificationAllowedError')) throw error;
+  setTimeout(() => location.reload(), RELOAD_DELAY_MS);
+  return new Promise(() => {});
+}
+
 export async function openDatabase(name: string): Promise<SqlDatabase> {
   if (!hasLock) await acquireTabLock();
-  const database = await openDatabaseAsync(name);
+  const database = await openDatabaseAsync(name).catch(reloadIfFilesAreBusy);
   // With one connection, keeping the journal file avoids creating and deleting it per commit.
   await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
   return cacheStatements(database);
