@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { ContinueScreen } from '../features/continue/ContinueScreen.tsx';
 import { BannersScreen } from '../features/cosmetics/BannersScreen.tsx';
 import { TitlesScreen } from '../features/cosmetics/TitlesScreen.tsx';
@@ -17,15 +19,25 @@ import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
 import { ShareTopFiveScreen } from '../features/top-five/ShareTopFiveScreen.tsx';
 import { useIsWideLayout } from '../ui/theme.ts';
 import type { RootStackParamList, TabParamList } from './routes.ts';
+import { ScreenContainer } from './ScreenContainer.tsx';
 import { TabBar } from './TabBar.tsx';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// In a browser `card` gives a covered screen `display: none`. FlashList then measures its rows as
+// zero points high, and mounts all of them.
+const STACK_PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
+function renderScreenContainer({ children }: { children: ReactNode }) {
+  return <ScreenContainer>{children}</ScreenContainer>;
+}
+
 function TabNavigator() {
   const tabBarPosition = useIsWideLayout() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
+      screenLayout={renderScreenContainer}
       screenOptions={{ headerShown: false, tabBarPosition }}
       tabBar={(props) => <TabBar {...props} />}
     >
@@ -39,7 +51,10 @@ function TabNavigator() {
 
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+      screenLayout={renderScreenContainer}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="SeriesDetail" component={SeriesDetailScreen} />

@@ -1,24 +1,14 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  View,
-  type ScrollViewProps,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ButtonVariant } from './Button.tsx';
 import { createStyles } from './create-styles.ts';
 import { IconButton } from './IconButton.tsx';
 import { Text } from './Text.tsx';
 import { CONTENT_WIDTH, SPACING } from './theme.ts';
-
-// In a browser an inactive tab stays in the document; this takes it out of the tab order.
-const INACTIVE_STYLE = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 export function BackButton({ variant }: { variant?: ButtonVariant }) {
   const { t } = useTranslation();
@@ -53,15 +43,10 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[
-        styles.screen,
-        { paddingLeft: insets.left, paddingRight: insets.right },
-        !isFocused && INACTIVE_STYLE,
-      ]}
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <View style={[styles.column, maxWidth !== 'full' && { maxWidth: CONTENT_WIDTH[maxWidth] }]}>
         {title !== undefined && (
