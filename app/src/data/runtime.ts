@@ -1,3 +1,5 @@
+import { listEntries, listPinnedIds } from '@tracker/core/library/selectors';
+import type { LibraryState } from '@tracker/core/library/state';
 import type { DeviceServices } from '../platform/device-services.ts';
 import { createApiClient } from './api/client.ts';
 import { createSessionManager } from './api/session.ts';
@@ -7,6 +9,15 @@ import { createLibrary } from './library/library.ts';
 import { clearLibraryStorage, openLibraryStorage } from './library/storage.ts';
 import { openPreferences } from './preferences.ts';
 import { createSyncScheduler } from './sync/scheduler.ts';
+
+const MAX_INITIAL_SERIES = 100;
+
+function listInitialSeriesIds(state: LibraryState): string[] {
+  const recentIds = listEntries(state, 'reading')
+    .sort((first, second) => second.updatedAt - first.updatedAt)
+    .map(({ id }) => id);
+  return [...listPinnedIds(state), ...recentIds].slice(0, MAX_INITIAL_SERIES);
+}
 
 export type Runtime = Awaited<ReturnType<typeof openRuntime>>;
 
@@ -31,6 +42,6 @@ export async function openRuntime(services: DeviceServices & { serverUrl: string
   const library = createLibrary(storage, services, () => sync.handleCommit());
 
   // The first screen draws these, so they are loaded before it renders.
-  await catalogue.loadSeries([...library.getState().readingIds]);
+  await catalogue.loadSeries(listInitialSeriesIds(library.getState()));
   return { library, catalogue, preferences, session, api, sync };
 }

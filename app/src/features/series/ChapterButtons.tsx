@@ -43,7 +43,7 @@ function useStepChapter(seriesId: string, onStep?: () => void) {
   return (action: LibraryAction) => {
     onStep?.();
     playTapHaptic();
-    void runAction(action, { onCommit: announceChapter });
+    return runAction(action, { onCommit: announceChapter });
   };
 }
 
@@ -55,15 +55,16 @@ export function IncrementButton({ series, size, onStep, style }: ChapterButtonPr
   const pressStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 - 0.16 * pressDepth.get() }, { rotate: `${-8 * pressDepth.get()}deg` }],
   }));
-  const handlePress = () => {
-    stepChapter(incrementChapter(series.id));
+  const handlePress = async () => {
+    // The animation follows the commit, so that its frames do not delay the new number.
+    if ((await stepChapter(incrementChapter(series.id))) !== 'committed') return;
     pressDepth.set(withSequence(withTiming(1, { duration: 50 }), withTiming(0, { duration: 180 })));
   };
   return (
     <Touchable
       label={t('series.chapter.increment', { title: series.title })}
       disabled={isDisabled}
-      onPress={handlePress}
+      onPress={() => void handlePress()}
       style={[styles.target, style]}
     >
       <Animated.View style={pressStyle}>
@@ -82,7 +83,7 @@ export function DecrementButton({ series, size, onStep, style }: ChapterButtonPr
     <Touchable
       label={t('series.chapter.decrement', { title: series.title })}
       disabled={isDisabled}
-      onPress={() => stepChapter(decrementChapter(series.id))}
+      onPress={() => void stepChapter(decrementChapter(series.id))}
       style={[styles.target, style]}
     >
       <Svg aria-hidden width={size} height={size} viewBox="-10 -10 120 120">
